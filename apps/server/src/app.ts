@@ -1,0 +1,52 @@
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Dependencies } from './context';
+import { registerAccessControl } from './http/access-control';
+import type { Api } from './http/api';
+import { handleError, handleUnknownEndpoint } from './http/error-handler';
+import { registerIdempotencyEndpoints } from './http/idempotency';
+import { registerOpenApi, registerServiceEndpoints } from './http/service-endpoints';
+import { registerIdentityEndpoints } from './modules/identity/endpoints';
+import { registerReportEndpoints } from './modules/reports/endpoints';
+import { registerSaleEndpoints } from './modules/sales/endpoints';
+import { registerSetupEndpoints } from './modules/setup/endpoints';
+import { registerTicketEndpoints } from './modules/tickets/endpoints';
+import { registerTripEndpoints } from './modules/trips/endpoints';
+
+const MAX_BODY_BYTES = 1024 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+async function registerModuleEndpoints(api: Api): Promise<void> {
+  registerIdempotencyEndpoints(api);
+  registerIdentityEndpoints(api);
+  registerReportEndpoints(api);
+  registerSaleEndpoints(api);
+  registerSetupEndpoints(api);
+  registerTicketEndpoints(api);
+  registerTripEndpoints(api);
+}
+
+async function registerGuardedEndpoints(api: Api): Promise<void> {
+  registerAccessControl(api);
+  registerServiceEndpoints(api);
+  await api.register(registerModuleEndpoints, { prefix: '/v1' });
+}
+
+export function buildApp(dependencies: Dependencies): Api {
+  const loggerInstance: FastifyBaseLogger = dependencies.logger;
+  const app = Fastify({
+    loggerInstance,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.decorate('dependencies', dependencies);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownEndpoint);
+  registerOpenApi(app);
+  app.register(registerGuardedEndpoints);
+  return app;
+}

@@ -1,0 +1,38 @@
+import type { Actor } from '@bus/contract';
+import type { Logger } from 'pino';
+import type { Database } from './db/schema';
+import type { Clock } from './services/clock';
+
+/** What an entry point builds and passes to the app and the jobs. A service that is not configured is null. */
+export interface Dependencies {
+  db: Database;
+  logger: Logger;
+  clock: Clock;
+}
+
+export interface ActorContext extends Dependencies {
+  actor: Actor;
+}
+
+/** A context whose `db` is an open transaction. */
+export interface TransactionContext extends Dependencies {
+  /** Runs `callback` after a commit, and never after a rollback. It must not throw or use `db`. */
+  runAfterCommit: (callback: () => void) => void;
+}
+
+export type ActorTransactionContext = ActorContext & TransactionContext;
+
+export async function runTransaction<Context extends Dependencies, Result>(
+  context: Context,
+  operation: (context: Context & TransactionContext) => Promise<Result>,
+): Promise<Result> {
+  const callbacks: (() => void)[] = [];
+  const runAfterCommit = (callback: () => void): void => {
+    callbacks.push(callback);
+  };
+  const result = await context.db
+    .transaction()
+    .execute((db) => operation({ ...context, db, runAfterCommit }));
+  for (const callback of callbacks) callback();
+  return result;
+}

@@ -1,0 +1,71 @@
+create table ticket (
+  id uuid primary key,
+  company_id uuid not null references company,
+  pnr text not null,
+  status text not null check (status in ('held', 'booked', 'sold', 'cancelled', 'rescheduled', 'refunded')),
+  trip_id uuid not null references trip,
+  from_stop_id uuid not null,
+  to_stop_id uuid not null,
+  boarding_stop_id uuid not null,
+  dropping_stop_id uuid not null,
+  leg_count integer not null check (leg_count > 0),
+  journey_date date not null,
+  seat_numbers text[] not null,
+  seat_fare_cents bigint not null check (seat_fare_cents >= 0),
+  total_fare_cents bigint not null check (total_fare_cents >= 0),
+  agent_id uuid not null references app_user,
+  counter_id uuid not null references counter,
+  commission_rate numeric(5, 4),
+  expires_at timestamptz,
+  print_count integer not null default 0,
+  replaced_by_ticket_id uuid references ticket,
+  created_at timestamptz not null,
+  sold_at timestamptz,
+  unique (company_id, pnr)
+);
+create index ticket_trip_index on ticket (trip_id);
+create index ticket_expiry_index on ticket (expires_at) where expires_at is not null;
+create index ticket_seller_index on ticket (agent_id, sold_at) where sold_at is not null;
+
+-- The primary key gives each seat one owner per leg. No row means that the leg is free.
+create table seat_inventory (
+  trip_id uuid not null references trip on delete cascade,
+  seat_number text not null,
+  leg_index integer not null,
+  status text not null check (status in ('free', 'held', 'booked', 'sold', 'blocked')),
+  ticket_id uuid,
+  expires_at timestamptz,
+  version integer not null,
+  was_cancelled boolean not null default false,
+  block_reason text,
+  primary key (trip_id, seat_number, leg_index),
+  check ((ticket_id is not null) = (status in ('held', 'booked', 'sold'))),
+  check ((expires_at is not null) = (status in ('held', 'booked')))
+) with (fillfactor = 85);
+
+create table passenger (
+  ticket_id uuid not null references ticket,
+  passenger_index integer not null,
+  company_id uuid not null,
+  seat_number text not null,
+  name text not null,
+  phone text not null,
+  gender text not null check (gender in ('female', 'male', 'other')),
+  id_number text,
+  cancelled_at timestamptz,
+  boarded_at timestamptz,
+  -- The last 10 digits, which are equal with and without a country code.
+  phone_suffix text not null generated always as (right(ltrim(phone, '+'), 10)) stored,
+  primary key (ticket_id, passenger_index)
+);
+create index passenger_phone_suffix_index on passenger (company_id, phone_suffix, ticket_id);
+
+create table ticket_event (
+  id bigint generated always as identity,
+  ticket_id uuid not null references ticket,
+  type text not null,
+  user_id uuid references app_user,
+  counter_id uuid references counter,
+  created_at timestamptz not null,
+  primary key (ticket_id, id)
+);

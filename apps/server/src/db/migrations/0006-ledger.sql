@@ -1,0 +1,29 @@
+create table ledger_entry (
+  id bigint generated always as identity primary key,
+  company_id uuid not null,
+  type text not null
+    check (type in ('sale', 'refund', 'commission', 'deposit', 'cost', 'overpayment', 'transfer')),
+  amount_cents bigint not null,
+  method text check (method in ('cash', 'card', 'qr')),
+  seat_count integer not null default 0,
+  user_id uuid not null references app_user,
+  counter_id uuid references counter,
+  trip_id uuid,
+  ticket_id uuid,
+  payment_id uuid,
+  business_date date not null,
+  created_at timestamptz not null
+);
+create index ledger_entry_company_date_index on ledger_entry (company_id, business_date);
+create index ledger_entry_user_date_index on ledger_entry (user_id, business_date);
+create index ledger_entry_ticket_index on ledger_entry (ticket_id);
+create index ledger_entry_trip_index on ledger_entry (trip_id);
+
+create function reject_ledger_change() returns trigger language plpgsql as $$
+begin
+  raise exception 'ledger_entry is append-only: % is not allowed', tg_op;
+end
+$$;
+
+create trigger ledger_entry_append_only before update or delete or truncate on ledger_entry
+  for each statement execute function reject_ledger_change();

@@ -1,0 +1,123 @@
+import {
+  type AbortResult,
+  abortResultSchema,
+  IDEMPOTENCY_KEY_HEADER,
+  idempotencyKeySchema,
+} from '@bus/contract';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import {
+  type ActorContext,
+  type ActorTransactionContext,
+  type Dependencies,
+  runTransaction,
+} from '../context';
+import { AppError } from '../errors';
+import { EVERY_HOUR, type Job } from '../jobs/job';
+import { addMinutes } from '../values/business-time';
+import { hashText } from '../values/hash';
+import type { Api } from './api';
+
+const KEY_RETENTION_MINUTES = 24 * 60;
+
+export const idempotencyHeadersSchema = z.looseObject({ [IDEMPOTENCY_KEY_HEADER]: idempotencyKeySchema });
+
+interface IdempotentRequest extends Pick<FastifyRequest, 'actorContext' | 'method' | 'url' | 'body'> {
+  headers: z.infer<typeof idempotencyHeadersSchema>;
+}
+
+/** Returns false if the key exists. While another transaction holds the key, this waits for its outcome. */
+async function insertKey(
+  { db, actor, clock }: ActorContext,
+  key: string,
+  requestHash: string | null,
+): Promise<boolean> {
+  const result = await db
+    .insertInto('idempotencyKey')
+    .values({ userId: actor.user.id, key, requestHash, createdAt: clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  return result.numInsertedOrUpdatedRows === 1n;
+}
+
+function getKeyRecord(
+  { db, actor }: ActorContext,
+  key: string,
+): Promise<{ requestHash: string | null; responseBody: string | null }> {
+  return db
+    .selectFrom('idempotencyKey')
+    .select(['requestHash', 'responseBody'])
+    .where('userId', '=', actor.user.id)
+    .where('key', '=', key)
+    .executeTakeFirstOrThrow();
+}
+
+async function getStoredResponse(context: ActorContext, key: string, requestHash: string): Promise<unknown> {
+  const record = await getKeyRecord(context, key);
+  if (record.responseBody === null)
+    throw new AppError('REQUEST_ABORTED', `Idempotency-Key (${key}) was aborted`);
+  if (record.requestHash !== requestHash) {
+    throw new AppError('IDEMPOTENCY_KEY_REUSED', `Idempotency-Key (${key}) was used for a different request`);
+  }
+  return JSON.parse(record.responseBody);
+}
+
+/**
+ * Runs `useCase` in a transaction that also stores its result under the request's Idempotency-Key.
+ * A repeated request gets the stored result. A refused request stores nothing, so its key can be sent again.
+ */
+export function runIdempotent<Result>(
+  request: IdempotentRequest,
+  resultSchema: z.ZodType<Result>,
+  useCase: (context: ActorTransactionContext) => Promise<Result>,
+): Promise<Result> {
+  const key = request.headers[IDEMPOTENCY_KEY_HEADER];
+  const requestHash = hashText(JSON.stringify([request.method, request.url, request.body]));
+
+  return runTransaction(request.actorContext, async (context) => {
+    const isFirstRequest = await insertKey(context, key, requestHash);
+    if (!isFirstRequest) return resultSchema.parse(await getStoredResponse(context, key, requestHash));
+
+    const result = await useCase(context);
+    await context.db
+      .updateTable('idempotencyKey')
+      .set({ responseBody: JSON.stringify(result) })
+      .where('userId', '=', context.actor.user.id)
+      .where('key', '=', key)
+      .execute();
+    return result;
+  });
+}
+
+/** Settles a lost response: waits for a request in flight, and blocks one that has not arrived. */
+async function abortKey(context: ActorContext, key: string): Promise<AbortResult> {
+  await insertKey(context, key, null);
+  const { responseBody } = await getKeyRecord(context, key);
+  return { status: responseBody === null ? 'aborted' : 'completed' };
+}
+
+export function registerIdempotencyEndpoints(api: Api): void {
+  api.post(
+    '/idempotency-keys/:key/abort',
+    {
+      config: { permission: 'authenticated' },
+      schema: {
+        summary: 'Find out whether a request completed, and block it if it has not',
+        params: z.object({ key: idempotencyKeySchema }),
+        response: { 200: abortResultSchema },
+      },
+    },
+    (request) => abortKey(request.actorContext, request.params.key),
+  );
+}
+
+async function deleteExpiredKeys({ db, clock }: Dependencies): Promise<void> {
+  await db
+    .deleteFrom('idempotencyKey')
+    .where('createdAt', '<', addMinutes(clock.now(), -KEY_RETENTION_MINUTES))
+    .execute();
+}
+
+export const idempotencyJobs: Job[] = [
+  { name: 'delete-expired-idempotency-keys', schedule: EVERY_HOUR, run: deleteExpiredKeys },
+];

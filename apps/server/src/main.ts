@@ -1,0 +1,32 @@
+import { systemClock } from './adapters/system-clock';
+import { buildApp } from './app';
+import { runCommand, waitForShutdownSignal } from './commands/process';
+import { readConfig } from './config';
+import type { Dependencies } from './context';
+import { createDatabase } from './db/database';
+import { assertDatabaseMigrated } from './db/migrate';
+import { createPool } from './db/pool';
+import { startWorker } from './jobs/worker';
+import { createLogger } from './logger';
+
+await runCommand(async () => {
+  const config = readConfig(process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+  const dependencies: Dependencies = {
+    db: createDatabase(pool),
+    logger,
+    clock: systemClock,
+  };
+  await assertDatabaseMigrated(pool);
+
+  const worker = await startWorker(pool, dependencies);
+  const app = buildApp(dependencies);
+  const shutdownSignal = waitForShutdownSignal();
+  await app.listen({ host: config.HOST, port: config.PORT });
+
+  logger.info({ signal: await shutdownSignal }, 'Finishing open requests and jobs before exit');
+  await app.close();
+  await worker.stop();
+  await pool.end();
+});

@@ -1,0 +1,33 @@
+import type { Page, Stop, StopInput, StopListQuery } from '@bus/contract';
+import { rejectDuplicate } from '../../db/errors';
+import { createId } from '../../db/ids';
+import { containsText, readPageByName } from '../../db/paging';
+import type { Database } from '../../db/schema';
+import { createNotFoundError } from '../../errors';
+
+function selectStops(db: Database, companyId: string) {
+  return db
+    .selectFrom('stop')
+    .select(['id', 'name', 'isBoardingPoint', 'isDroppingPoint'])
+    .where('companyId', '=', companyId)
+    .where('archivedAt', 'is', null);
+}
+
+export async function assertStopsExist(db: Database, companyId: string, stopIds: string[]): Promise<void> {
+  const stops = await selectStops(db, companyId).where('id', 'in', stopIds).execute();
+  const missingId = stopIds.find((stopId) => !stops.some((stop) => stop.id === stopId));
+  if (missingId !== undefined) throw createNotFoundError('Stop', missingId);
+}
+
+export function listStops(db: Database, companyId: string, filter: StopListQuery): Promise<Page<Stop>> {
+  let query = selectStops(db, companyId).where(containsText('name', filter.query));
+  if (filter.pointType === 'boarding') query = query.where('isBoardingPoint', '=', true);
+  if (filter.pointType === 'dropping') query = query.where('isDroppingPoint', '=', true);
+  return readPageByName(query, 'stop', filter);
+}
+
+export async function insertStop(db: Database, companyId: string, input: StopInput): Promise<Stop> {
+  const stop = { ...input, id: createId(), companyId };
+  await rejectDuplicate('name', db.insertInto('stop').values(stop).execute());
+  return stop;
+}

@@ -1,0 +1,52 @@
+import type { TicketStatus, TripStatus } from '@bus/contract';
+import type { Updateable } from 'kysely';
+import type { Database } from '../../db/schema';
+import type { TicketTable } from '../../db/tables/tickets';
+import { AppError } from '../../errors';
+import { getTripStatus } from '../trips/departure-rules';
+import { insertTicketEvent, type NewTicketEvent } from './history';
+import type { TicketRecord } from './queries';
+
+const NEXT_STATUSES: Record<TicketStatus, TicketStatus[]> = {
+  held: ['booked', 'sold', 'cancelled'],
+  booked: ['sold', 'cancelled', 'rescheduled'],
+  sold: ['cancelled', 'rescheduled'],
+  cancelled: ['refunded'],
+  rescheduled: [],
+  refunded: [],
+};
+
+export function hasExpired(ticket: TicketRecord, now: Date): boolean {
+  return ticket.expiresAt !== null && ticket.expiresAt <= now;
+}
+
+/** An expired hold or booking is cancelled, whether or not the expiry job has recorded it. */
+export function getEffectiveStatus(ticket: TicketRecord, now: Date): TicketStatus {
+  return hasExpired(ticket, now) ? 'cancelled' : ticket.status;
+}
+
+/** Returns the trip's status at the ticket's boarding stop. */
+export function getTicketTripStatus(ticket: TicketRecord, now: Date): TripStatus {
+  return getTripStatus(ticket.tripCancelledAt, ticket, now);
+}
+
+/** The only function that changes a ticket's status. It records `event` in the ticket's history. */
+export async function transitionTicket(
+  db: Database,
+  ticket: Pick<TicketRecord, 'id' | 'status'>,
+  changes: Updateable<TicketTable> & { status: TicketStatus },
+  event: NewTicketEvent,
+): Promise<void> {
+  if (!NEXT_STATUSES[ticket.status].includes(changes.status)) {
+    throw new AppError(
+      'INVALID_TICKET_STATUS',
+      `Ticket (${ticket.id}) cannot change from ${ticket.status} to ${changes.status}`,
+    );
+  }
+  await db
+    .updateTable('ticket')
+    .set({ expiresAt: null, ...changes })
+    .where('id', '=', ticket.id)
+    .execute();
+  await insertTicketEvent(db, ticket.id, event);
+}

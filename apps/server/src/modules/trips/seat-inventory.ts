@@ -1,0 +1,120 @@
+import type { SeatStatus } from '@bus/contract';
+import { type Expression, sql, type SqlBool } from 'kysely';
+import type { Database } from '../../db/schema';
+import { AppError } from '../../errors';
+
+/** True for a row that is not free. An expired hold or booking is free before any job records the expiry. */
+export function isLegOccupied(now: Date): Expression<SqlBool> {
+  return sql<SqlBool>`(seat_inventory.status <> 'free'
+    and (seat_inventory.expires_at is null or seat_inventory.expires_at > ${now}))`;
+}
+
+interface SeatClaim {
+  tripId: string;
+  seatNumbers: string[];
+  fromStopIndex: number;
+  toStopIndex: number;
+  status: Exclude<SeatStatus, 'free'>;
+  ticketId: string | null;
+  expiresAt: Date | null;
+  blockReason?: string;
+  /** The `seatMapVersion` that the client saw. A row claimed after it is a conflict. */
+  expectedVersion: number;
+  /** The `seatMapVersion` of this transaction's trip lock. */
+  newVersion: number;
+}
+
+/** Claims every leg of every seat, or throws SEAT_TAKEN, which rolls the transaction back. */
+export async function claimSeats(db: Database, claim: SeatClaim, now: Date): Promise<void> {
+  const claimedLegs = await db
+    .insertInto('seatInventory')
+    .columns([
+      'tripId',
+      'seatNumber',
+      'legIndex',
+      'status',
+      'ticketId',
+      'expiresAt',
+      'blockReason',
+      'version',
+    ])
+    .expression(
+      sql`select ${claim.tripId}, seat_number, leg_index, ${claim.status}, ${claim.ticketId},
+            ${claim.expiresAt}, ${claim.blockReason ?? null}, ${claim.newVersion}
+          from unnest(${claim.seatNumbers}::text[]) as seat_number,
+            generate_series(${claim.fromStopIndex}::integer, ${claim.toStopIndex - 1}::integer) as leg_index`,
+    )
+    .onConflict((conflict) =>
+      conflict
+        .columns(['tripId', 'seatNumber', 'legIndex'])
+        .doUpdateSet((eb) => ({
+          status: eb.ref('excluded.status'),
+          ticketId: eb.ref('excluded.ticketId'),
+          expiresAt: eb.ref('excluded.expiresAt'),
+          blockReason: eb.ref('excluded.blockReason'),
+          version: eb.ref('excluded.version'),
+          wasCancelled: false,
+        }))
+        .where((eb) => eb.not(isLegOccupied(now)))
+        .where('seatInventory.version', '<=', claim.expectedVersion),
+    )
+    .returning('seatNumber')
+    .execute();
+
+  const legCount = claim.toStopIndex - claim.fromStopIndex;
+  const takenSeatNumbers = claim.seatNumbers.filter(
+    (seatNumber) => claimedLegs.filter((leg) => leg.seatNumber === seatNumber).length < legCount,
+  );
+  if (takenSeatNumbers.length > 0) {
+    throw new AppError('SEAT_TAKEN', `seatNumbers (${takenSeatNumbers.join(', ')}) are not free`, {
+      seatNumbers: takenSeatNumbers,
+    });
+  }
+}
+
+interface SeatOwner {
+  id: string;
+  tripId: string;
+  seatNumbers: string[];
+  legCount: number;
+}
+
+/**
+ * Updates the rows that `ticket` owns, or throws HOLD_EXPIRED if it lost any.
+ * The row count decides, not the clock: a process whose clock is ahead may have given a seat to another ticket.
+ */
+export async function updateTicketSeats(
+  db: Database,
+  ticket: SeatOwner,
+  changes: { status: 'held' | 'booked' | 'sold'; expiresAt: Date | null },
+): Promise<void> {
+  const { numUpdatedRows } = await db
+    .updateTable('seatInventory')
+    .set(changes)
+    .where('tripId', '=', ticket.tripId)
+    .where('ticketId', '=', ticket.id)
+    .executeTakeFirstOrThrow();
+
+  const expectedRowCount = ticket.seatNumbers.length * ticket.legCount;
+  if (Number(numUpdatedRows) !== expectedRowCount) {
+    throw new AppError(
+      'HOLD_EXPIRED',
+      `Ticket (${ticket.id}) owns ${numUpdatedRows} of ${expectedRowCount} seat legs`,
+    );
+  }
+}
+
+/** Frees the rows of `ticket.seatNumbers` that the ticket still owns. Their `version` stays unchanged. */
+export async function releaseSeats(
+  db: Database,
+  ticket: Omit<SeatOwner, 'legCount'>,
+  { wasCancelled }: { wasCancelled: boolean },
+): Promise<void> {
+  await db
+    .updateTable('seatInventory')
+    .set({ status: 'free', ticketId: null, expiresAt: null, wasCancelled })
+    .where('tripId', '=', ticket.tripId)
+    .where('ticketId', '=', ticket.id)
+    .where((eb) => eb('seatNumber', '=', eb.fn.any(eb.val(ticket.seatNumbers))))
+    .execute();
+}

@@ -1,0 +1,36 @@
+import type { Dependencies } from '@bus/server/context';
+import { createDatabase } from '@bus/server/db/database';
+import { migrateDatabase } from '@bus/server/db/migrate';
+import { createPool } from '@bus/server/db/pool';
+import type pg from 'pg';
+import { createDatabaseIfMissing } from './databases';
+import { createFakeClock, type FakeClock } from './fakes/fake-clock';
+
+const POOL_SIZE = 10;
+
+/** The server's dependencies with a fake for every outside service. */
+export interface DevEnvironment extends Dependencies {
+  pool: pg.Pool;
+  clock: FakeClock;
+}
+
+/** Creates the database if it is missing, and migrates it. */
+export async function createDevEnvironment(
+  databaseUrl: string,
+  logger: Dependencies['logger'],
+): Promise<DevEnvironment> {
+  await createDatabaseIfMissing(databaseUrl);
+  const pool = createPool(databaseUrl, POOL_SIZE, logger);
+  await migrateDatabase(pool, logger);
+  const clock = createFakeClock();
+  return {
+    pool,
+    db: createDatabase(pool),
+    logger,
+    clock,
+  };
+}
+
+export async function closeDevEnvironment(environment: DevEnvironment): Promise<void> {
+  await environment.pool.end();
+}
