@@ -78,7 +78,7 @@ export function runIdempotent<Result>(
     const isFirstRequest = await insertKey(context, key, requestHash);
     if (!isFirstRequest) return resultSchema.parse(await getStoredResponse(context, key, requestHash));
 
-    const result = await useCase(context);
+    const result = resultSchema.parse(await useCase(context));
     await context.db
       .updateTable('idempotencyKey')
       .set({ responseBody: JSON.stringify(result) })
@@ -93,7 +93,8 @@ export function runIdempotent<Result>(
 async function abortKey(context: ActorContext, key: string): Promise<AbortResult> {
   await insertKey(context, key, null);
   const { responseBody } = await getKeyRecord(context, key);
-  return { status: responseBody === null ? 'aborted' : 'completed' };
+  if (responseBody === null) return { status: 'aborted' };
+  return { status: 'completed', response: JSON.parse(responseBody) };
 }
 
 export function registerIdempotencyEndpoints(api: Api): void {

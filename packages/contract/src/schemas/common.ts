@@ -66,5 +66,8 @@ export const idempotencyKeySchema = z
   .string()
   .regex(/^[!-~]{1,100}$/, 'must have 1 to 100 printable ASCII characters');
 
-export const abortResultSchema = z.object({ status: z.enum(['completed', 'aborted']) });
+export const abortResultSchema = z.object({
+  status: z.enum(['completed', 'aborted']),
+  response: z.unknown().optional().describe('The response of a completed request.'),
+});
 export type AbortResult = z.infer<typeof abortResultSchema>;

@@ -38,6 +38,12 @@ export type TicketEventType = z.infer<typeof ticketEventTypeSchema>;
 
 const ticketEventSchema = z.object({
   type: ticketEventTypeSchema,
+  details: z.object({
+    seatNumbers: z.array(z.string()).optional(),
+    previousSeatNumbers: z.array(z.string()).optional(),
+    amountCents: z.int().optional(),
+    reason: z.string().optional(),
+  }),
   userName: z.string().nullable(),
   counterName: z.string().nullable(),
   createdAt: timestampSchema,

@@ -64,6 +64,7 @@ create table ticket_event (
   id bigint generated always as identity,
   ticket_id uuid not null references ticket,
   type text not null,
+  details jsonb not null default '{}',
   user_id uuid references app_user,
   counter_id uuid references counter,
   created_at timestamptz not null,

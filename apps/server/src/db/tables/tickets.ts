@@ -1,4 +1,4 @@
-import type { Gender, TicketEventType, TicketStatus } from '@bus/contract';
+import type { Gender, TicketEvent, TicketEventType, TicketStatus } from '@bus/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface TicketTable {
@@ -50,6 +50,7 @@ export interface TicketTables {
     id: GeneratedAlways<number>;
     ticketId: string;
     type: TicketEventType;
+    details: Generated<TicketEvent['details']>;
     userId: string | null;
     counterId: string | null;
     createdAt: Date;

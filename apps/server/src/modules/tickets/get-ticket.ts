@@ -47,7 +47,13 @@ function selectTicketDetails(db: Database, companyId: string) {
           .selectFrom('ticketEvent')
           .leftJoin('appUser', 'appUser.id', 'ticketEvent.userId')
           .leftJoin('counter', 'counter.id', 'ticketEvent.counterId')
-          .select(['type', 'displayName as userName', 'counter.name as counterName', 'ticketEvent.createdAt'])
+          .select([
+            'type',
+            'details',
+            'displayName as userName',
+            'counter.name as counterName',
+            'ticketEvent.createdAt',
+          ])
           .whereRef('ticketEvent.ticketId', '=', 'ticket.id')
           .orderBy('ticketEvent.id'),
       ).as('history'),

@@ -1,4 +1,4 @@
-import type { Actor, TicketEventType } from '@bus/contract';
+import type { Actor, TicketEvent, TicketEventType } from '@bus/contract';
 import type { Database } from '../../db/schema';
 
 export interface NewTicketEvent {
@@ -6,6 +6,7 @@ export interface NewTicketEvent {
   /** Null when a job causes the event. */
   actor: Actor | null;
   createdAt: Date;
+  details?: TicketEvent['details'];
 }
 
 export async function insertTicketEvent(

@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import { connectivity } from './src/adapters/connectivity';
+import { haptics } from './src/adapters/haptics';
+import { secureStore } from './src/adapters/secure-store';
+import { App } from './src/root/app';
+import type { Services } from './src/services/services';
+
+const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
+if (typeof apiUrl !== 'string')
+  throw new Error('EXPO_PUBLIC_API_URL must be set to the address of the server');
+
+const services: Services = {
+  apiUrl,
+  fetch: (request) => fetch(request),
+  createRandomId: randomUUID,
+  secureStore,
+  keyValueStore: AsyncStorage,
+  connectivity,
+  haptics,
+};
+
+registerRootComponent(() => <App services={services} />);

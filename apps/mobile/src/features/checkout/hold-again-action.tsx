@@ -1,0 +1,48 @@
+import type { Ticket } from '@bus/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+import { ErrorNotice, Notice } from '../../ui/notice';
+import { useLazyGetSeatMapQuery } from '../seat-map/seat-map-api';
+import { useHoldSeatsMutation } from './sales-api';
+
+interface HoldAgainActionProps {
+  expiredTicket: Ticket;
+  onHeld: (ticketId: string) => void;
+}
+
+/** Replaces an expired hold with a new one on the same seats. */
+export function HoldAgainAction({ expiredTicket, onHeld }: HoldAgainActionProps): ReactNode {
+  const { t } = useTranslation();
+  const [getSeatMap, seatMapQuery] = useLazyGetSeatMapQuery();
+  const [holdSeats, hold] = useHoldSeatsMutation();
+  const error = seatMapQuery.error ?? hold.error;
+
+  async function holdAgain(): Promise<void> {
+    const { tripId, fromStopId, toStopId, boardingStopId, droppingStopId, seatNumbers } = expiredTicket;
+    const { data: seatMap } = await getSeatMap({ tripId, fromStopId, toStopId });
+    if (seatMap === undefined) return;
+    const { seatMapVersion } = seatMap;
+    const { data: ticket } = await holdSeats({
+      tripId,
+      fromStopId,
+      toStopId,
+      boardingStopId,
+      droppingStopId,
+      seatNumbers,
+      seatMapVersion,
+    });
+    if (ticket !== undefined) onHeld(ticket.id);
+  }
+
+  return (
+    <>
+      {error === undefined ? <Notice message={t('checkout.expired')} /> : <ErrorNotice error={error} />}
+      <Button
+        label={t('checkout.holdAgain')}
+        isLoading={seatMapQuery.isFetching || hold.isLoading}
+        onPress={holdAgain}
+      />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import BusFront from 'lucide-react-native/icons/bus-front';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useHasPermission } from '../../state/use-actor';
+import { Icon } from '../../ui/icon';
+import { Card } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { createStyles, RADII, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+interface ShortcutProps {
+  icon: LucideIcon;
+  label: string;
+  href: string;
+  isPrimary?: boolean;
+  badge?: ReactNode;
+}
+
+function Shortcut({ icon, label, href, isPrimary = false, badge }: ShortcutProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={() => router.navigate(href)} style={styles.shortcut}>
+      <View style={[styles.tile, isPrimary && styles.primaryTile]}>
+        <Icon icon={icon} color={isPrimary ? 'onPrimary' : 'primary'} size={22} />
+        <View style={styles.badge}>{badge}</View>
+      </View>
+      <Text variant="caption">{label}</Text>
+    </Touchable>
+  );
+}
+
+export function Shortcuts(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const canSell = useHasPermission('tickets.sell');
+  return (
+    <Card gap="xs" style={styles.card}>
+      {canSell && <Shortcut icon={BusFront} label={t('dashboard.shortcuts.sell')} href="/sell" isPrimary />}
+    </Card>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.sm },
+  shortcut: { flexGrow: 1, alignItems: 'center', gap: 6, paddingVertical: SPACING.xs },
+  tile: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.field,
+    backgroundColor: colors.primaryTint,
+  },
+  primaryTile: { backgroundColor: colors.primary },
+  badge: { position: 'absolute', top: -6, right: -8 },
+}));

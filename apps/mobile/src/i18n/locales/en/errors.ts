@@ -1,0 +1,37 @@
+export const errors = {
+  // The app
+  NO_CONNECTION: 'No connection. Check Wi-Fi or mobile data, then try again.',
+  OUTCOME_PENDING: 'Still checking whether that went through. Don’t repeat it yet.',
+
+  // Any endpoint
+  VALIDATION_FAILED: 'Some details aren’t valid. Check them and try again.',
+  UNAUTHENTICATED: 'Your session has ended. Sign in again.',
+  PERMISSION_DENIED: 'Your role doesn’t allow this. Ask a supervisor.',
+  NOT_FOUND: 'This record no longer exists.',
+  IDEMPOTENCY_KEY_REUSED: 'That didn’t go through. Try again.',
+  REQUEST_ABORTED: 'That didn’t go through, and nothing was changed. Try again.',
+  PAYLOAD_TOO_LARGE: 'That is too much to save at once.',
+  TOO_MANY_ATTEMPTS: 'Too many attempts. Wait 15 minutes and try again.',
+  INTERNAL_ERROR: 'Something went wrong. Try again.',
+  DATABASE_UNAVAILABLE: 'The server is unavailable. Try again in a moment.',
+
+  // Accounts
+  INVALID_CREDENTIALS: 'Invalid credentials. Check the company code, username and password.',
+  ACCOUNT_DISABLED: 'Account disabled. Ask your admin to turn it back on.',
+  NO_COUNTER_ASSIGNED: 'No counter assigned. Ask your admin to give you one.',
+  COUNTER_REQUIRED: 'You need a counter to do this. An admin can assign one to your account.',
+
+  // Setup
+  DUPLICATE_RECORD: 'That already exists.',
+  RECORD_IN_USE: 'This is still in use.',
+
+  // Trips
+  TRIP_DEPARTED: 'The coach has already left this stop.',
+  TRIP_CANCELLED: 'This trip is cancelled.',
+
+  // Tickets
+  SEAT_TAKEN: 'Seat just taken. Pick another seat.',
+  HOLD_EXPIRED: 'The hold has expired and the seats were released.',
+  FARE_NOT_SET: 'This sub-route has no fare. Choose another one.',
+  INVALID_TICKET_STATUS: 'This ticket has just changed. Check its status.',
+};

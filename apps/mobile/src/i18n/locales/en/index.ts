@@ -1,0 +1,23 @@
+import { checkout } from './checkout';
+import { common } from './common';
+import { dashboard } from './dashboard';
+import { errors } from './errors';
+import { navigation } from './navigation';
+import { pendingRequests } from './pending-requests';
+import { seatMap } from './seat-map';
+import { session } from './session';
+import { tickets } from './tickets';
+import { tripSearch } from './trip-search';
+
+export const en = {
+  checkout,
+  common,
+  dashboard,
+  errors,
+  navigation,
+  pendingRequests,
+  seatMap,
+  session,
+  tickets,
+  tripSearch,
+};

@@ -1,0 +1,24 @@
+import { createContext, use } from 'react';
+import type { Connectivity } from './connectivity';
+import type { Haptics } from './haptics';
+import type { KeyValueStore } from './key-value-store';
+
+/** What an entry point builds and passes to the app. */
+export interface Services {
+  apiUrl: string;
+  fetch: (request: Request) => Promise<Response>;
+  createRandomId: () => string;
+  /** Encrypted by the system's keystore. It holds the session. */
+  secureStore: KeyValueStore;
+  keyValueStore: KeyValueStore;
+  connectivity: Connectivity;
+  haptics: Haptics;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (services === null) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}

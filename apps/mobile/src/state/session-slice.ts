@@ -1,0 +1,46 @@
+import type { Actor, Session } from '@bus/contract';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export type SignOutReason = 'requested' | 'inactive' | 'expired';
+
+export interface SessionState {
+  isRestored: boolean;
+  token: string | null;
+  /** Outlives the token, because screens render once more while the router removes them. */
+  actor: Actor | null;
+  signOutReason: SignOutReason | null;
+}
+
+const initialState: SessionState = { isRestored: false, token: null, actor: null, signOutReason: null };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionStarted: (_state, { payload: { token, ...actor } }: PayloadAction<Session>) => ({
+      isRestored: true,
+      token,
+      actor,
+      signOutReason: null,
+    }),
+    /** The reason is null when the app starts without a stored session. */
+    sessionEnded(state, { payload: reason }: PayloadAction<SignOutReason | null>) {
+      state.isRestored = true;
+      state.token = null;
+      state.signOutReason = reason;
+    },
+    actorRefreshed(state, { payload: actor }: PayloadAction<Actor>) {
+      state.actor = actor;
+    },
+  },
+  selectors: {
+    selectActor: (state) => state.actor,
+    selectToken: (state) => state.token,
+    selectIsSessionRestored: (state) => state.isRestored,
+    selectSignOutReason: (state) => state.signOutReason,
+  },
+});
+
+export const { sessionStarted, sessionEnded, actorRefreshed } = sessionSlice.actions;
+export const { selectActor, selectToken, selectIsSessionRestored, selectSignOutReason } =
+  sessionSlice.selectors;

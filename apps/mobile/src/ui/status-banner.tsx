@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectIsOnline } from '../state/connection-slice';
+import { type CoreState, findPendingRequest } from '../state/core-state';
+import { Icon } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+import { CONTENT_WIDTH_STYLE, createStyles, SPACING } from './theme';
+
+function Banner({ icon, message }: { icon: LucideIcon; message: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.banner}>
+      <Row style={styles.content}>
+        <Icon icon={icon} color="warning" size={18} />
+        <Text role="alert" aria-live="polite" variant="detailStrong" color="warning" isFlexible>
+          {message}
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
+/** Says that the app is offline, or that it is still checking a request whose response was lost. */
+export function StatusBanner(): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
+  const detachedRequest = useSelector((state: CoreState) => findPendingRequest(state, ['detached']));
+  return (
+    <>
+      {!isOnline && <Banner icon={WifiOff} message={t('common.offline')} />}
+      {detachedRequest && (
+        <Banner icon={RefreshCw} message={t(`pendingRequests.${detachedRequest.kind}.checking`)} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  banner: { backgroundColor: colors.warningTint },
+  content: { ...CONTENT_WIDTH_STYLE, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+}));

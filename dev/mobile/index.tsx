@@ -1,0 +1,35 @@
+import { App } from '@bus/mobile/src/root/app';
+import type { Services } from '@bus/mobile/src/services/services';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { createFakeDevice } from './src/fake-device';
+
+const DEV_SERVER_PORT = 3000;
+
+/** The dev server runs on the host that serves the bundle, unless EXPO_PUBLIC_API_URL names another. */
+function getApiUrl(): string {
+  const configuredUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
+  if (typeof configuredUrl === 'string') return configuredUrl;
+  const bundleUrl = Platform.OS === 'web' ? window.location.href : `http://${Constants.expoConfig?.hostUri}`;
+  return `http://${new URL(bundleUrl).hostname}:${DEV_SERVER_PORT}`;
+}
+
+const device = createFakeDevice();
+
+if (Platform.OS === 'web') {
+  window.addEventListener('online', () => device.connectivity.setHasNetwork(true));
+  window.addEventListener('offline', () => device.connectivity.setHasNetwork(false));
+}
+
+const services: Services = {
+  ...device,
+  apiUrl: getApiUrl(),
+  fetch: (request) => fetch(request),
+  // Unlike the in-memory fakes, AsyncStorage survives a reload.
+  secureStore: AsyncStorage,
+  keyValueStore: AsyncStorage,
+};
+
+registerRootComponent(() => <App services={services} />);

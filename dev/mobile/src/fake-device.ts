@@ -1,0 +1,20 @@
+import type { Services } from '@bus/mobile/src/services/services';
+import { createFakeConnectivity, type FakeConnectivity } from './fake-connectivity';
+import { createFakeHaptics, type FakeHaptics } from './fake-haptics';
+import { createFakeKeyValueStore } from './fake-key-value-store';
+
+/** A fake for every device service. */
+export interface FakeDevice extends Omit<Services, 'apiUrl' | 'fetch'> {
+  connectivity: FakeConnectivity;
+  haptics: FakeHaptics;
+}
+
+export function createFakeDevice(): FakeDevice {
+  return {
+    createRandomId: () => `${Date.now()}-${Math.random().toString(36).slice(2)}`,
+    secureStore: createFakeKeyValueStore(),
+    keyValueStore: createFakeKeyValueStore(),
+    connectivity: createFakeConnectivity(),
+    haptics: createFakeHaptics(),
+  };
+}

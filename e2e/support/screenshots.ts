@@ -1,0 +1,54 @@
+const PHONE = { width: 360, height: 720 };
+const RENDER_DELAY_MS = 250;
+
+const VARIANTS = {
+  dark: { viewport: PHONE, colorScheme: 'dark' },
+  small: { viewport: { width: 320, height: 568 }, colorScheme: 'light' },
+  tablet: { viewport: { width: 800, height: 1100 }, colorScheme: 'light' },
+  light: { viewport: PHONE, colorScheme: 'light' },
+};
+
+/** Saves `screenshots/<name>--<variant>.png` in light and dark. `name` is `<screen>--<state>`. */
+export async function captureScreen(page, name, { isMainScreen = false } = {}) {
+  // "light" comes last, which leaves the page as the test had it.
+  for (const variant of isMainScreen ? Object.keys(VARIANTS) : ['dark', 'light']) {
+    await page.setViewportSize(VARIANTS[variant].viewport);
+    await page.emulateMedia({ colorScheme: VARIANTS[variant].colorScheme });
+    await page.waitForTimeout(RENDER_DELAY_MS);
+    await page.screenshot({ path: `screenshots/${name}--${variant}.png`, animations: 'disabled' });
+  }
+}
+
+/** Leaves the requests that match `urlPattern` unanswered, for a loading or submitting state. */
+export function stallRequests(page, urlPattern) {
+  return page.route(urlPattern, () => undefined);
+}
+
+/** Answers the requests that match `urlPattern` with a 503, for an error state. */
+export function failRequests(page, urlPattern) {
+  return page.route(urlPattern, (route) =>
+    route.fulfill({
+      status: 503,
+      json: { code: 'DATABASE_UNAVAILABLE', message: 'The database is unreachable' },
+    }),
+  );
+}
+
+/** Reloads the current screen and captures its loading, error and offline states. `urlPattern` matches its query. */
+export async function captureQueryStates(page, screenName, urlPattern) {
+  await stallRequests(page, urlPattern);
+  await page.reload();
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor();
+  await captureScreen(page, `${screenName}--loading`);
+
+  await failRequests(page, urlPattern);
+  await page.reload();
+  const retryButton = page.getByRole('button', { name: 'Retry' }).first();
+  await retryButton.waitFor();
+  await captureScreen(page, `${screenName}--error`);
+
+  await page.context().setOffline(true);
+  await page.getByRole('alert').getByText('No connection').waitFor();
+  await retryButton.click();
+  await captureScreen(page, `${screenName}--offline`);
+}
