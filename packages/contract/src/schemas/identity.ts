@@ -64,3 +64,12 @@ export const userSchema = z.object({
   isActive: z.boolean(),
 });
 export type User = z.infer<typeof userSchema>;
+
+/** What a picker shows of a user. */
+export const staffMemberSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  counterId: z.string().nullable(),
+  counterName: z.string().nullable(),
+});
+export type StaffMember = z.infer<typeof staffMemberSchema>;

@@ -54,6 +54,8 @@ create table app_user (
   archived_at timestamptz
 );
 create unique index app_user_username_key on app_user (company_id, username) where archived_at is null;
+create index app_user_name_index on app_user (company_id, lower(display_name), id) where archived_at is null;
+create index app_user_role_index on app_user (role_id);
 
 create table session (
   token_hash text primary key,
