@@ -1,13 +1,18 @@
 import type { Actor } from '@bus/contract';
 import type { Logger } from 'pino';
 import type { Database } from './db/schema';
+import type { Analytics } from './services/analytics';
 import type { Clock } from './services/clock';
+import type { PaymentGateway } from './services/payment-gateway';
 
 /** What an entry point builds and passes to the app and the jobs. A service that is not configured is null. */
 export interface Dependencies {
   db: Database;
   logger: Logger;
+  analytics: Analytics | null;
   clock: Clock;
+  /** By company code. A company without a gateway takes QR payments by typed reference only. */
+  paymentGateways: ReadonlyMap<string, PaymentGateway>;
 }
 
 export interface ActorContext extends Dependencies {

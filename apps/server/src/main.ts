@@ -16,7 +16,9 @@ await runCommand(async () => {
   const dependencies: Dependencies = {
     db: createDatabase(pool),
     logger,
+    analytics: null,
     clock: systemClock,
+    paymentGateways: new Map(),
   };
   await assertDatabaseMigrated(pool);
 

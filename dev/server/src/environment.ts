@@ -4,14 +4,18 @@ import { migrateDatabase } from '@bus/server/db/migrate';
 import { createPool } from '@bus/server/db/pool';
 import type pg from 'pg';
 import { createDatabaseIfMissing } from './databases';
+import { createFakeAnalytics, type FakeAnalytics } from './fakes/fake-analytics';
 import { createFakeClock, type FakeClock } from './fakes/fake-clock';
+import type { FakePaymentGateway } from './fakes/fake-payment-gateway';
 
 const POOL_SIZE = 10;
 
 /** The server's dependencies with a fake for every outside service. */
 export interface DevEnvironment extends Dependencies {
   pool: pg.Pool;
+  analytics: FakeAnalytics;
   clock: FakeClock;
+  paymentGateways: Map<string, FakePaymentGateway>;
 }
 
 /** Creates the database if it is missing, and migrates it. */
@@ -27,7 +31,9 @@ export async function createDevEnvironment(
     pool,
     db: createDatabase(pool),
     logger,
+    analytics: createFakeAnalytics(),
     clock,
+    paymentGateways: new Map(),
   };
 }
 

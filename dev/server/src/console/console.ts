@@ -1,14 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import type { Api } from '@bus/server/http/api';
 import type { DevEnvironment } from '../environment';
+import { analyticsPanel } from './analytics-panel';
 import { clockPanel } from './clock-panel';
 import { companiesPanel } from './companies-panel';
 import type { ConsolePanel } from './panel';
+import { paymentGatewayPanel } from './payment-gateway-panel';
 
 // prettier-ignore
 const PANELS: ConsolePanel[] = [
+  analyticsPanel,
   clockPanel,
   companiesPanel,
+  paymentGatewayPanel,
 ];
 
 export function registerDevConsole(api: Api, environment: DevEnvironment): void {
