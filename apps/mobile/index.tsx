@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { connectivity } from './src/adapters/connectivity';
+import { createFileSharing } from './src/adapters/file-sharing';
 import { haptics } from './src/adapters/haptics';
 import { secureStore } from './src/adapters/secure-store';
 import { App } from './src/root/app';
@@ -18,6 +19,7 @@ const services: Services = {
   secureStore,
   keyValueStore: AsyncStorage,
   connectivity,
+  fileSharing: createFileSharing(),
   haptics,
 };
 

@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createFakeDevice } from './src/fake-device';
+import { browserFileSharing } from './src/fake-file-sharing';
 
 const DEV_SERVER_PORT = 3000;
 
@@ -30,6 +31,7 @@ const services: Services = {
   // Unlike the in-memory fakes, AsyncStorage survives a reload.
   secureStore: AsyncStorage,
   keyValueStore: AsyncStorage,
+  fileSharing: Platform.OS === 'web' ? browserFileSharing : device.fileSharing,
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -1,11 +1,13 @@
 import type { Services } from '@bus/mobile/src/services/services';
 import { createFakeConnectivity, type FakeConnectivity } from './fake-connectivity';
+import { createFakeFileSharing, type FakeFileSharing } from './fake-file-sharing';
 import { createFakeHaptics, type FakeHaptics } from './fake-haptics';
 import { createFakeKeyValueStore } from './fake-key-value-store';
 
 /** A fake for every device service. */
 export interface FakeDevice extends Omit<Services, 'apiUrl' | 'fetch'> {
   connectivity: FakeConnectivity;
+  fileSharing: FakeFileSharing;
   haptics: FakeHaptics;
 }
 
@@ -15,6 +17,7 @@ export function createFakeDevice(): FakeDevice {
     secureStore: createFakeKeyValueStore(),
     keyValueStore: createFakeKeyValueStore(),
     connectivity: createFakeConnectivity(),
+    fileSharing: createFakeFileSharing(),
     haptics: createFakeHaptics(),
   };
 }

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import type { Connectivity } from './connectivity';
+import type { FileSharing } from './file-sharing';
 import type { Haptics } from './haptics';
 import type { KeyValueStore } from './key-value-store';
 
@@ -12,6 +13,7 @@ export interface Services {
   secureStore: KeyValueStore;
   keyValueStore: KeyValueStore;
   connectivity: Connectivity;
+  fileSharing: FileSharing;
   haptics: Haptics;
 }
 
