@@ -2,19 +2,19 @@ import type { Page } from '@bus/contract';
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { ApiError } from './api-error';
 import { type IdempotencyOptions, sendIdempotentRequest } from './send-idempotent-request';
-import { type ApiRequest, sendRequest } from './send-request';
+import { type ApiRequest, type ApiResult, sendRequest } from './send-request';
 
 interface EndpointRequest extends ApiRequest {
   /** Required by every endpoint that takes an Idempotency-Key. */
   idempotency?: IdempotencyOptions;
 }
 
-const sendEndpointRequest: BaseQueryFn<EndpointRequest, unknown, ApiError> = async (
+const sendEndpointRequest: BaseQueryFn<EndpointRequest, unknown, ApiError> = (
   { idempotency, ...request },
   { dispatch },
 ) => {
   const thunk = idempotency ? sendIdempotentRequest(request, idempotency) : sendRequest(request);
-  return await dispatch(thunk);
+  return dispatch<Promise<ApiResult>>(thunk);
 };
 
 /** Each feature injects its endpoints. A query provides the tags of the data that it shows. */
