@@ -8,6 +8,7 @@ export * from './schemas/common';
 export * from './schemas/dashboard';
 export * from './schemas/identity';
 export * from './schemas/payments';
+export * from './schemas/record-in-use';
 export * from './schemas/sales';
 export * from './schemas/sessions';
 export * from './schemas/tickets';

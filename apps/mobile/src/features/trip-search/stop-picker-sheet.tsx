@@ -1,16 +1,11 @@
 import type { StopListQuery, StopReference } from '@bus/contract';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useState } from 'react';
+import History from 'lucide-react-native/icons/history';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../ui/choice-group';
-import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
-import { PagedList } from '../../ui/list';
-import { OptionRow } from '../../ui/list-row';
-import { SearchField } from '../../ui/search-field';
-import { Sheet } from '../../ui/sheet';
-import { useDebouncedValue } from '../../ui/use-debounced-value';
-import History from 'lucide-react-native/icons/history';
+import { PickerSheet } from '../../ui/picker-sheet';
+import { useSearch } from '../../ui/use-search';
 import { useListStopsInfiniteQuery } from './trip-search-api';
 
 interface StopPickerSheetProps {
@@ -31,47 +26,38 @@ export function StopPickerSheet({
   onClose,
 }: StopPickerSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const query = useListStopsInfiniteQuery({ query: useDebouncedValue(searchText), pointType });
-
-  function selectStop({ id, name }: StopReference): void {
-    onSelect({ id, name });
-    onClose();
-  }
+  const search = useSearch();
+  const query = useListStopsInfiniteQuery({ query: search.query, pointType });
 
   return (
-    <Sheet title={title} onClose={onClose} isFullHeight>
-      <PagedList
-        query={query}
-        header={
-          <>
-            <SearchField
-              label={t('tripSearch.searchStops')}
-              value={searchText}
-              onChangeText={setSearchText}
-            />
-            {searchText === '' && recentStops.length > 0 && (
-              <Row canWrap role="radiogroup" aria-label={t('tripSearch.recent')}>
-                {recentStops.map((stop) => (
-                  <Chip
-                    key={stop.id}
-                    icon={History}
-                    label={stop.name}
-                    isSelected={stop.id === selectedId}
-                    onPress={() => selectStop(stop)}
-                  />
-                ))}
-              </Row>
-            )}
-          </>
-        }
-        emptyState={
-          <EmptyState icon={SearchX} title={t('common.noMatches')} message={t('common.noMatchesHelp')} />
-        }
-        renderItem={(stop) => (
-          <OptionRow title={stop.name} isSelected={stop.id === selectedId} onPress={() => selectStop(stop)} />
-        )}
-      />
-    </Sheet>
+    <PickerSheet
+      title={title}
+      searchLabel={t('tripSearch.searchStops')}
+      search={search}
+      query={query}
+      selectedId={selectedId}
+      describeItem={(stop) => ({ title: stop.name })}
+      onSelect={({ id, name }) => onSelect({ id, name })}
+      onClose={onClose}
+      header={
+        search.text === '' &&
+        recentStops.length > 0 && (
+          <Row canWrap role="radiogroup" aria-label={t('tripSearch.recent')}>
+            {recentStops.map((stop) => (
+              <Chip
+                key={stop.id}
+                icon={History}
+                label={stop.name}
+                isSelected={stop.id === selectedId}
+                onPress={() => {
+                  onSelect(stop);
+                  onClose();
+                }}
+              />
+            ))}
+          </Row>
+        )
+      }
+    />
   );
 }

@@ -6,6 +6,7 @@ import { navigation } from './navigation';
 import { pendingRequests } from './pending-requests';
 import { seatMap } from './seat-map';
 import { session } from './session';
+import { setup } from './setup';
 import { tickets } from './tickets';
 import { tripSearch } from './trip-search';
 
@@ -18,6 +19,7 @@ export const en = {
   pendingRequests,
   seatMap,
   session,
+  setup,
   tickets,
   tripSearch,
 };

@@ -1,0 +1,17 @@
+export const setup = {
+  title: 'Setup',
+  saved: 'Saved',
+  deleted: 'Deleted',
+  inUse: {
+    referenced: {
+      title: 'This is still in use',
+      message: 'Change or delete these first, then try again.',
+    },
+    seatsTaken: {
+      title: 'Seats are already taken',
+      message: 'Nothing was changed, because it would affect tickets or blocked seats on these trips.',
+    },
+    more: 'There are more besides these.',
+    types: { counter: 'Counter', fare: 'Fares', route: 'Route', trip: 'Trip', user: 'User' },
+  },
+};
