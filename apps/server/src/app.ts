@@ -7,6 +7,7 @@ import { handleError, handleUnknownEndpoint } from './http/error-handler';
 import { registerIdempotencyEndpoints } from './http/idempotency';
 import { registerOpenApi, registerServiceEndpoints } from './http/service-endpoints';
 import { registerIdentityEndpoints } from './modules/identity/endpoints';
+import { registerNotificationEndpoints } from './modules/notifications/endpoints';
 import { registerReportEndpoints } from './modules/reports/endpoints';
 import { registerSaleEndpoints } from './modules/sales/endpoints';
 import { registerSetupEndpoints } from './modules/setup/endpoints';
@@ -19,6 +20,7 @@ const REQUEST_TIMEOUT_MS = 30_000;
 async function registerModuleEndpoints(api: Api): Promise<void> {
   registerIdempotencyEndpoints(api);
   registerIdentityEndpoints(api);
+  registerNotificationEndpoints(api);
   registerReportEndpoints(api);
   registerSaleEndpoints(api);
   registerSetupEndpoints(api);

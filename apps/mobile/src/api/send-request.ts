@@ -1,5 +1,6 @@
 import { SERVER_TIME_HEADER } from '@bus/contract';
 import ky from 'ky';
+import { i18n } from '../i18n/i18n';
 import type { Services } from '../services/services';
 import { serverReachabilityChanged } from '../state/connection-slice';
 import type { AppThunk } from '../state/core-state';
@@ -38,7 +39,11 @@ async function fetchJson(
     method,
     searchParams: query,
     json: body,
-    headers: { authorization: token === null ? undefined : `Bearer ${token}`, ...headers },
+    headers: {
+      'accept-language': i18n.language,
+      authorization: token === null ? undefined : `Bearer ${token}`,
+      ...headers,
+    },
     timeout: REQUEST_TIMEOUT_MS,
     totalTimeout: REQUEST_TIMEOUT_MS,
     retry: method === 'get' ? 1 : 0,

@@ -1,0 +1,13 @@
+import type { Generated, JSONColumnType } from 'kysely';
+import type { NotificationEvent } from '../../modules/notifications/events';
+
+export interface NotificationTables {
+  notification: {
+    id: string;
+    companyId: string;
+    userId: string;
+    event: JSONColumnType<NotificationEvent>;
+    isRead: Generated<boolean>;
+    createdAt: Date;
+  };
+}

@@ -1,0 +1,64 @@
+import {
+  createPageSchema,
+  idParamsSchema,
+  notificationSchema,
+  pageQuerySchema,
+  unreadCountSchema,
+} from '@bus/contract';
+import type { Api } from '../../http/api';
+import { getRequestLanguage } from '../../i18n/request-language';
+import {
+  countUnreadNotifications,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from './inbox';
+
+export function registerNotificationEndpoints(api: Api): void {
+  api.get(
+    '/notifications',
+    {
+      config: { permission: 'authenticated' },
+      schema: {
+        summary: "List the user's notifications, newest first, in the language of Accept-Language",
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(notificationSchema) },
+      },
+    },
+    (request) => listNotifications(request.actorContext, request.query, getRequestLanguage(request)),
+  );
+
+  api.get(
+    '/notifications/unread-count',
+    {
+      config: { permission: 'authenticated' },
+      schema: { summary: "Count the user's unread notifications", response: { 200: unreadCountSchema } },
+    },
+    (request) => countUnreadNotifications(request.actorContext),
+  );
+
+  api.post(
+    '/notifications/:id/read',
+    {
+      config: { permission: 'authenticated' },
+      schema: {
+        summary: 'Mark a notification as read',
+        params: idParamsSchema,
+        response: { 200: notificationSchema },
+      },
+    },
+    (request) => markNotificationRead(request.actorContext, request.params.id, getRequestLanguage(request)),
+  );
+
+  api.post(
+    '/notifications/read-all',
+    {
+      config: { permission: 'authenticated' },
+      schema: {
+        summary: "Mark all of the user's notifications as read",
+        response: { 200: unreadCountSchema },
+      },
+    },
+    (request) => markAllNotificationsRead(request.actorContext),
+  );
+}

@@ -1,0 +1,6 @@
+import { z } from 'zod';
+
+export const languageSchema = z.enum(['en', 'bn']);
+export type Language = z.infer<typeof languageSchema>;
+
+export const DEFAULT_LANGUAGE: Language = 'en';
