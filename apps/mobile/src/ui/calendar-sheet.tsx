@@ -3,13 +3,31 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import DateTimePicker from 'react-native-ui-datepicker';
+import DateTimePicker, { type DatePickerBaseProps } from 'react-native-ui-datepicker';
 import { Icon } from './icon';
 import { Sheet } from './sheet';
 import { TEXT_STYLES } from './text';
 import { createStyles, MIN_TOUCH_SIZE, RADII } from './theme';
 
 const CALENDAR_HEIGHT = 7 * MIN_TOUCH_SIZE;
+
+/** Returns the date picker props that every calendar shares. */
+export function useCalendarAppearance(): Pick<
+  DatePickerBaseProps,
+  'locale' | 'containerHeight' | 'disableMonthPicker' | 'disableYearPicker' | 'styles' | 'components'
+> {
+  return {
+    locale: useTranslation().i18n.language,
+    containerHeight: CALENDAR_HEIGHT,
+    disableMonthPicker: true,
+    disableYearPicker: true,
+    styles: useStyles(),
+    components: {
+      IconPrev: <Icon icon={ChevronLeft} color="primary" />,
+      IconNext: <Icon icon={ChevronRight} color="primary" />,
+    },
+  };
+}
 
 interface CalendarSheetProps {
   title?: string;
@@ -23,21 +41,13 @@ interface CalendarSheetProps {
 
 /** Picks one date, and closes. */
 export function CalendarSheet({ title, onSelect, onClose, ...dates }: CalendarSheetProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   return (
     <Sheet title={title ?? t('common.chooseDate')} onClose={onClose}>
       <DateTimePicker
+        {...useCalendarAppearance()}
         {...dates}
         mode="single"
-        locale={i18n.language}
-        containerHeight={CALENDAR_HEIGHT}
-        disableMonthPicker
-        disableYearPicker
-        styles={useStyles()}
-        components={{
-          IconPrev: <Icon icon={ChevronLeft} color="primary" />,
-          IconNext: <Icon icon={ChevronRight} color="primary" />,
-        }}
         onChange={({ date }) => {
           onSelect(dayjs(date).format('YYYY-MM-DD'));
           onClose();
@@ -58,5 +68,8 @@ const useStyles = createStyles((colors) => ({
   day_label: { ...TEXT_STYLES.body, color: colors.text },
   selected: { backgroundColor: colors.primary },
   selected_label: { ...TEXT_STYLES.bodyStrong, color: colors.onPrimary },
+  range_fill: { backgroundColor: colors.primaryTint },
+  range_middle: { backgroundColor: 'transparent' },
+  range_middle_label: { ...TEXT_STYLES.body, color: colors.primary },
   disabled: { opacity: 0.35 },
 }));

@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 import type { CatalogTables } from './tables/catalog';
+import type { DepositTables } from './tables/deposits';
 import type { IdentityTables } from './tables/identity';
 import type { LedgerTables } from './tables/ledger';
 import type { NotificationTables } from './tables/notifications';
@@ -14,6 +15,9 @@ export interface Schema
     IdentityTables,
     LedgerTables,
     NotificationTables,
+    DepositTables,
+    IdentityTables,
+    LedgerTables,
     PaymentTables,
     TicketTables,
     TripTables {}

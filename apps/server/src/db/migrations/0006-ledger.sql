@@ -5,17 +5,26 @@ create table ledger_entry (
     check (type in ('sale', 'refund', 'commission', 'deposit', 'cost', 'overpayment', 'transfer')),
   amount_cents bigint not null,
   method text check (method in ('cash', 'card', 'qr')),
+  reference text,
+  is_gateway_charge boolean not null default false,
   seat_count integer not null default 0,
   user_id uuid not null references app_user,
   counter_id uuid references counter,
   trip_id uuid,
   ticket_id uuid,
   payment_id uuid,
+  deposit_id uuid,
   business_date date not null,
   created_at timestamptz not null
-);
+-- Frequent vacuums keep the visibility map current, which index-only scans depend on.
+) with (autovacuum_vacuum_insert_scale_factor = 0.01);
+
+-- Rows are appended in date order, so a date range is contiguous in the table and needs no covering index.
+-- These two keys repeat, so B-tree deduplication keeps them small and cheap to insert into.
 create index ledger_entry_company_date_index on ledger_entry (company_id, business_date);
 create index ledger_entry_user_date_index on ledger_entry (user_id, business_date);
+-- A balance sums entries of all dates, which are scattered over the table, so it uses an index-only scan.
+create index ledger_entry_cash_index on ledger_entry (user_id) include (type, amount_cents) where method = 'cash';
 create index ledger_entry_ticket_index on ledger_entry (ticket_id);
 create index ledger_entry_trip_index on ledger_entry (trip_id);
 

@@ -1,10 +1,10 @@
-import type { PaymentMethod } from '@bus/contract';
+import type { LedgerEntryType, PaymentMethod } from '@bus/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface LedgerEntryTable {
   id: GeneratedAlways<number>;
   companyId: string;
-  type: 'sale' | 'refund' | 'commission' | 'deposit' | 'cost' | 'overpayment' | 'transfer';
+  type: LedgerEntryType;
   /**
    * Positive when the user receives money (sale, overpayment) or earns it (commission). Negative when they pay
    * it out (refund, refunded overpayment, cost, deposit). A reversal has the opposite sign.
@@ -12,6 +12,10 @@ export interface LedgerEntryTable {
   amountCents: number;
   /** Null when the user handles no money: commission, transfer, and a cost that the office pays. */
   method: PaymentMethod | null;
+  /** The reference of the payment, refund or deposit. */
+  reference: string | null;
+  /** True when a payment gateway confirmed the amount, false for cash and for a typed reference. */
+  isGatewayCharge: Generated<boolean>;
   /** The change in the trip's paid seats. It is 0 on a sale entry that collects only a fare difference. */
   seatCount: Generated<number>;
   userId: string;
@@ -19,6 +23,7 @@ export interface LedgerEntryTable {
   tripId: string | null;
   ticketId: string | null;
   paymentId: string | null;
+  depositId: string | null;
   businessDate: string;
   createdAt: Date;
 }

@@ -1,8 +1,85 @@
-import { dashboardQuerySchema, dashboardSchema } from '@bus/contract';
+import {
+  balanceQuerySchema,
+  balanceSchema,
+  balanceSummarySchema,
+  commissionQuerySchema,
+  commissionReportSchema,
+  createPageSchema,
+  dailyReportSchema,
+  dashboardQuerySchema,
+  dashboardSchema,
+  reportFilterSchema,
+  salesReportQuerySchema,
+  salesReportSchema,
+  searchPageQuerySchema,
+  transactionQuerySchema,
+  transactionSchema,
+} from '@bus/contract';
 import type { Api } from '../../http/api';
+import { getBalance, listBalances } from './get-balance';
+import { getCommissionReport } from './get-commission-report';
+import { getDailyReport } from './get-daily-report';
 import { getDashboard } from './get-dashboard';
+import { getSalesReport } from './get-sales-report';
+import { listTransactions } from './list-transactions';
+
+function registerAccountEndpoints(api: Api): void {
+  api.get(
+    '/balance',
+    {
+      config: { permission: 'authenticated' },
+      schema: {
+        summary: 'Get the cash that a user owes the office',
+        querystring: balanceQuerySchema,
+        response: { 200: balanceSchema },
+      },
+    },
+    (request) => getBalance(request.actorContext, request.query.userId),
+  );
+
+  api.get(
+    '/balances',
+    {
+      config: { permission: 'reports.viewAll' },
+      schema: {
+        summary: "List every user's balance",
+        querystring: searchPageQuerySchema,
+        response: { 200: createPageSchema(balanceSummarySchema) },
+      },
+    },
+    (request) => listBalances(request.actorContext, request.query),
+  );
+
+  api.get(
+    '/reports/commission',
+    {
+      config: { permission: 'authenticated' },
+      schema: {
+        summary: "Get a user's commission for recent days, weeks or months",
+        querystring: commissionQuerySchema,
+        response: { 200: commissionReportSchema },
+      },
+    },
+    (request) => getCommissionReport(request.actorContext, request.query),
+  );
+
+  api.get(
+    '/transactions',
+    {
+      config: { permission: 'authenticated' },
+      schema: {
+        summary: 'List ledger entries, newest first',
+        querystring: transactionQuerySchema,
+        response: { 200: createPageSchema(transactionSchema) },
+      },
+    },
+    (request) => listTransactions(request.actorContext, request.query),
+  );
+}
 
 export function registerReportEndpoints(api: Api): void {
+  registerAccountEndpoints(api);
+
   api.get(
     '/dashboard',
     {
@@ -14,5 +91,31 @@ export function registerReportEndpoints(api: Api): void {
       },
     },
     (request) => getDashboard(request.actorContext, request.query),
+  );
+
+  api.get(
+    '/reports/daily',
+    {
+      config: { permission: 'authenticated' },
+      schema: {
+        summary: 'Get sales by payment channel',
+        querystring: reportFilterSchema,
+        response: { 200: dailyReportSchema },
+      },
+    },
+    (request) => getDailyReport(request.actorContext, request.query),
+  );
+
+  api.get(
+    '/reports/sales',
+    {
+      config: { permission: 'authenticated' },
+      schema: {
+        summary: 'Get sales by date, coach or counter',
+        querystring: salesReportQuerySchema,
+        response: { 200: salesReportSchema },
+      },
+    },
+    (request) => getSalesReport(request.actorContext, request.query),
   );
 }

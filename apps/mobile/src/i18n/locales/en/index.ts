@@ -1,6 +1,7 @@
 import { checkout } from './checkout';
 import { common } from './common';
 import { dashboard } from './dashboard';
+import { dateRange } from './date-range';
 import { errors } from './errors';
 import { navigation } from './navigation';
 import { pendingRequests } from './pending-requests';
@@ -14,6 +15,7 @@ export const en = {
   checkout,
   common,
   dashboard,
+  dateRange,
   errors,
   navigation,
   pendingRequests,
