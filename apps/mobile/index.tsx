@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { connectivity } from './src/adapters/connectivity';
 import { createFileSharing } from './src/adapters/file-sharing';
 import { haptics } from './src/adapters/haptics';
+import { qrScanner } from './src/adapters/qr-scanner';
 import { secureStore } from './src/adapters/secure-store';
 import { App } from './src/root/app';
 import type { Services } from './src/services/services';
@@ -21,6 +22,7 @@ const services: Services = {
   connectivity,
   fileSharing: createFileSharing(),
   haptics,
+  qrScanner,
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -3,12 +3,14 @@ import { createFakeConnectivity, type FakeConnectivity } from './fake-connectivi
 import { createFakeFileSharing, type FakeFileSharing } from './fake-file-sharing';
 import { createFakeHaptics, type FakeHaptics } from './fake-haptics';
 import { createFakeKeyValueStore } from './fake-key-value-store';
+import { createFakeQrScanner, type FakeQrScanner } from './fake-qr-scanner';
 
 /** A fake for every device service. */
 export interface FakeDevice extends Omit<Services, 'apiUrl' | 'fetch'> {
   connectivity: FakeConnectivity;
   fileSharing: FakeFileSharing;
   haptics: FakeHaptics;
+  qrScanner: FakeQrScanner;
 }
 
 export function createFakeDevice(): FakeDevice {
@@ -19,5 +21,6 @@ export function createFakeDevice(): FakeDevice {
     connectivity: createFakeConnectivity(),
     fileSharing: createFakeFileSharing(),
     haptics: createFakeHaptics(),
+    qrScanner: createFakeQrScanner(),
   };
 }

@@ -3,6 +3,7 @@ import type { Connectivity } from './connectivity';
 import type { FileSharing } from './file-sharing';
 import type { Haptics } from './haptics';
 import type { KeyValueStore } from './key-value-store';
+import type { QrScanner } from './qr-scanner';
 
 /** What an entry point builds and passes to the app. */
 export interface Services {
@@ -15,6 +16,7 @@ export interface Services {
   connectivity: Connectivity;
   fileSharing: FileSharing;
   haptics: Haptics;
+  qrScanner: QrScanner;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

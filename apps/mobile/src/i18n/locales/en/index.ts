@@ -5,6 +5,7 @@ import { dateRange } from './date-range';
 import { errors } from './errors';
 import { navigation } from './navigation';
 import { pendingRequests } from './pending-requests';
+import { scanner } from './scanner';
 import { seatMap } from './seat-map';
 import { session } from './session';
 import { setup } from './setup';
@@ -19,6 +20,7 @@ export const en = {
   errors,
   navigation,
   pendingRequests,
+  scanner,
   seatMap,
   session,
   setup,
