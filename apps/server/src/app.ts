@@ -6,6 +6,7 @@ import type { Api } from './http/api';
 import { handleError, handleUnknownEndpoint } from './http/error-handler';
 import { registerIdempotencyEndpoints } from './http/idempotency';
 import { registerOpenApi, registerServiceEndpoints } from './http/service-endpoints';
+import { registerDepartureEndpoints } from './modules/departures/endpoints';
 import { registerIdentityEndpoints } from './modules/identity/endpoints';
 import { registerNotificationEndpoints } from './modules/notifications/endpoints';
 import { registerReportEndpoints } from './modules/reports/endpoints';
@@ -18,6 +19,7 @@ const MAX_BODY_BYTES = 1024 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
 
 async function registerModuleEndpoints(api: Api): Promise<void> {
+  registerDepartureEndpoints(api);
   registerIdempotencyEndpoints(api);
   registerIdentityEndpoints(api);
   registerNotificationEndpoints(api);

@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { CatalogTables } from './tables/catalog';
 import type { DepositTables } from './tables/deposits';
+import type { DepartureTables } from './tables/departures';
 import type { IdentityTables } from './tables/identity';
 import type { LedgerTables } from './tables/ledger';
 import type { NotificationTables } from './tables/notifications';
@@ -16,6 +17,7 @@ export interface Schema
     LedgerTables,
     NotificationTables,
     DepositTables,
+    DepartureTables,
     IdentityTables,
     LedgerTables,
     PaymentTables,

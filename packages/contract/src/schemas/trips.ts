@@ -15,6 +15,10 @@ export const tripStopSchema = z.object({
   expectedAt: timestampSchema,
   delayMinutes: z.int(),
   status: z.enum(['scheduled', 'boarding', 'departed']),
+  isMarkedDeparted: z
+    .boolean()
+    .describe('False for a stop that is departed only because its time has passed.'),
+  canStartBoarding: z.boolean(),
 });
 export type TripStop = z.infer<typeof tripStopSchema>;
 
@@ -27,6 +31,7 @@ export const tripSchema = z.object({
   coachNumber: z.string(),
   departAt: timestampSchema,
   status: tripStatusSchema,
+  cancelReason: z.string().nullable(),
   stops: z.array(tripStopSchema),
 });
 export type Trip = z.infer<typeof tripSchema>;

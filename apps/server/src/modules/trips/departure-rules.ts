@@ -17,6 +17,11 @@ export function hasDeparted(stop: DepartureState, now: Date): boolean {
   return now > addMinutes(stop.expectedAt, overrunMinutes);
 }
 
+/** A late coach can start boarding after its expected time, for as long as that would reopen the stop. */
+export function canStartBoarding(stop: DepartureState, now: Date): boolean {
+  return stop.boardingStartedAt === null && !hasDeparted({ ...stop, boardingStartedAt: now }, now);
+}
+
 export function getStopStatus(stop: DepartureState, now: Date): TripStop['status'] {
   if (hasDeparted(stop, now)) return 'departed';
   return stop.boardingStartedAt === null ? 'scheduled' : 'boarding';

@@ -1,7 +1,7 @@
 import type { Trip } from '@bus/contract';
 import type { ActorContext } from '../../context';
 import { formatTimestamp } from '../../values/business-time';
-import { calculateDelayMinutes, getStopStatus } from './departure-rules';
+import { calculateDelayMinutes, canStartBoarding, getStopStatus } from './departure-rules';
 import { getTripRecord, type TripRecord } from './queries';
 
 export function convertToTrip(record: TripRecord, timezone: string, now: Date): Trip {
@@ -15,6 +15,8 @@ export function convertToTrip(record: TripRecord, timezone: string, now: Date): 
     expectedAt: formatTimestamp(stop.expectedAt, timezone),
     delayMinutes: calculateDelayMinutes(stop),
     status: getStopStatus(stop, now),
+    isMarkedDeparted: stop.departedAt !== null,
+    canStartBoarding: record.cancelledAt === null && canStartBoarding(stop, now),
   }));
   const firstStopStatus = stops[0]?.status ?? 'scheduled';
   return {
@@ -26,6 +28,7 @@ export function convertToTrip(record: TripRecord, timezone: string, now: Date): 
     coachNumber: record.coachNumber,
     departAt: formatTimestamp(record.departAt, timezone),
     status: record.cancelledAt === null ? firstStopStatus : 'cancelled',
+    cancelReason: record.cancelReason,
     stops,
   };
 }

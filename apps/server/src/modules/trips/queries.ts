@@ -23,6 +23,7 @@ export interface TripRecord {
   seatMapVersion: number;
   departAt: Date;
   cancelledAt: Date | null;
+  cancelReason: string | null;
   stops: TripStopRecord[];
 }
 
@@ -42,7 +43,8 @@ export async function getTripRecord(db: Database, companyId: string, tripId: str
     .selectFrom('trip')
     .innerJoin('route', 'route.id', 'trip.routeId')
     .innerJoin('coachLayout', 'coachLayout.id', 'trip.layoutId')
-    .select(['trip.id', 'routeId', 'layoutId', 'coachNumber', 'seatMapVersion', 'departAt', 'cancelledAt'])
+    .select(['trip.id', 'routeId', 'layoutId', 'coachNumber', 'seatMapVersion', 'departAt'])
+    .select(['cancelledAt', 'cancelReason'])
     .select(['route.name as routeName', 'coachLayout.name as coachType', 'coachLayout.seatNumbers'])
     .where('trip.companyId', '=', companyId)
     .where('trip.id', '=', tripId)

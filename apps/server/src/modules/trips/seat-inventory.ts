@@ -118,3 +118,17 @@ export async function releaseSeats(
     .where((eb) => eb('seatNumber', '=', eb.fn.any(eb.val(ticket.seatNumbers))))
     .execute();
 }
+
+export async function releaseBlockedSeats(
+  db: Database,
+  tripId: string,
+  seatNumbers: string[],
+): Promise<void> {
+  await db
+    .updateTable('seatInventory')
+    .set({ status: 'free', blockReason: null })
+    .where('tripId', '=', tripId)
+    .where('status', '=', 'blocked')
+    .where((eb) => eb('seatNumber', '=', eb.fn.any(eb.val(seatNumbers))))
+    .execute();
+}

@@ -1,0 +1,50 @@
+import type { BlockSeatsInput, Trip } from '@bus/contract';
+import type { ActorTransactionContext } from '../../context';
+import { createValidationError } from '../../errors';
+import { getTrip } from '../trips/get-trip';
+import { claimSeats, releaseBlockedSeats } from '../trips/seat-inventory';
+import { getTripStop, lockActiveTrip } from './trip-access';
+
+export async function blockSeats(
+  context: ActorTransactionContext,
+  tripId: string,
+  { seatNumbers, reason, fromStopId }: BlockSeatsInput,
+): Promise<Trip> {
+  const trip = await lockActiveTrip(context, tripId);
+  const unknownSeatNumbers = seatNumbers.filter((seatNumber) => !trip.seatNumbers.includes(seatNumber));
+  if (unknownSeatNumbers.length > 0) {
+    throw createValidationError(
+      'seatNumbers',
+      `the coach layout has no seat ${unknownSeatNumbers.join(', ')}`,
+    );
+  }
+
+  await claimSeats(
+    context.db,
+    {
+      tripId,
+      seatNumbers,
+      fromStopIndex: fromStopId === undefined ? 0 : getTripStop(trip, fromStopId, 'fromStopId').stopIndex,
+      toStopIndex: trip.stops.length - 1,
+      status: 'blocked',
+      ticketId: null,
+      expiresAt: null,
+      blockReason: reason,
+      expectedVersion: trip.seatMapVersion,
+      newVersion: trip.seatMapVersion,
+    },
+    context.clock.now(),
+  );
+  return getTrip(context, tripId);
+}
+
+/** A seat that is not blocked stays unchanged. */
+export async function unblockSeats(
+  context: ActorTransactionContext,
+  tripId: string,
+  seatNumbers: string[],
+): Promise<Trip> {
+  await lockActiveTrip(context, tripId);
+  await releaseBlockedSeats(context.db, tripId, seatNumbers);
+  return getTrip(context, tripId);
+}
