@@ -11,6 +11,7 @@ import { registerIdentityEndpoints } from './modules/identity/endpoints';
 import { registerNotificationEndpoints } from './modules/notifications/endpoints';
 import { registerReportEndpoints } from './modules/reports/endpoints';
 import { registerSaleEndpoints } from './modules/sales/endpoints';
+import { registerCompanyEndpoints } from './modules/setup/company/endpoints';
 import { registerSetupEndpoints } from './modules/setup/endpoints';
 import { registerTicketEndpoints } from './modules/tickets/endpoints';
 import { registerTripEndpoints } from './modules/trips/endpoints';
@@ -20,6 +21,7 @@ const REQUEST_TIMEOUT_MS = 30_000;
 
 async function registerModuleEndpoints(api: Api): Promise<void> {
   registerDepartureEndpoints(api);
+  registerCompanyEndpoints(api);
   registerIdempotencyEndpoints(api);
   registerIdentityEndpoints(api);
   registerNotificationEndpoints(api);

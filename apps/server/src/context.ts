@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Database } from './db/schema';
 import type { Analytics } from './services/analytics';
 import type { Clock } from './services/clock';
+import type { Mailer } from './services/mailer';
 import type { PaymentGateway } from './services/payment-gateway';
 
 /** What an entry point builds and passes to the app and the jobs. A service that is not configured is null. */
@@ -11,6 +12,7 @@ export interface Dependencies {
   logger: Logger;
   analytics: Analytics | null;
   clock: Clock;
+  mailer: Mailer | null;
   /** By company code. A company without a gateway takes QR payments by typed reference only. */
   paymentGateways: ReadonlyMap<string, PaymentGateway>;
 }

@@ -1,3 +1,5 @@
+import { readSmtpConfig } from './adapters/smtp-config';
+import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './adapters/system-clock';
 import { buildApp } from './app';
 import { runCommand, waitForShutdownSignal } from './commands/process';
@@ -11,6 +13,7 @@ import { createLogger } from './logger';
 
 await runCommand(async () => {
   const config = readConfig(process.env);
+  const smtpConfig = readSmtpConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
   const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
   const dependencies: Dependencies = {
@@ -18,6 +21,7 @@ await runCommand(async () => {
     logger,
     analytics: null,
     clock: systemClock,
+    mailer: smtpConfig && createSmtpMailer(smtpConfig),
     paymentGateways: new Map(),
   };
   await assertDatabaseMigrated(pool);

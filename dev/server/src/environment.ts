@@ -6,6 +6,7 @@ import type pg from 'pg';
 import { createDatabaseIfMissing } from './databases';
 import { createFakeAnalytics, type FakeAnalytics } from './fakes/fake-analytics';
 import { createFakeClock, type FakeClock } from './fakes/fake-clock';
+import { createFakeMailer, type FakeMailer } from './fakes/fake-mailer';
 import type { FakePaymentGateway } from './fakes/fake-payment-gateway';
 
 const POOL_SIZE = 10;
@@ -15,6 +16,7 @@ export interface DevEnvironment extends Dependencies {
   pool: pg.Pool;
   analytics: FakeAnalytics;
   clock: FakeClock;
+  mailer: FakeMailer;
   paymentGateways: Map<string, FakePaymentGateway>;
 }
 
@@ -33,6 +35,7 @@ export async function createDevEnvironment(
     logger,
     analytics: createFakeAnalytics(),
     clock,
+    mailer: createFakeMailer(),
     paymentGateways: new Map(),
   };
 }

@@ -4,6 +4,7 @@ import type { DevEnvironment } from '../environment';
 import { analyticsPanel } from './analytics-panel';
 import { clockPanel } from './clock-panel';
 import { companiesPanel } from './companies-panel';
+import { emailsPanel } from './emails-panel';
 import type { ConsolePanel } from './panel';
 import { paymentGatewayPanel } from './payment-gateway-panel';
 
@@ -12,6 +13,7 @@ const PANELS: ConsolePanel[] = [
   analyticsPanel,
   clockPanel,
   companiesPanel,
+  emailsPanel,
   paymentGatewayPanel,
 ];
 

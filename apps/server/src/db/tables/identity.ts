@@ -8,6 +8,8 @@ export interface ArchivableTable {
   archivedAt: Date | null;
 }
 
+export type ResetCodeSource = 'email' | 'admin';
+
 export interface IdentityTables {
   company: {
     id: string;
@@ -28,7 +30,9 @@ export interface IdentityTables {
     refundLimitCents: number;
     commissionRate: number;
     isActive: boolean;
+    email: string | null;
   };
+  resetCode: { userId: string; source: ResetCodeSource; codeHash: string; expiresAt: Date };
   session: { tokenHash: string; userId: string; lastUsedAt: Date };
   attemptCounter: { keyHash: string; attemptCount: number; expiresAt: Date };
   idempotencyKey: {

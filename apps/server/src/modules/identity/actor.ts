@@ -13,6 +13,11 @@ export function requirePermission(actor: Actor, required: Permission | readonly 
   }
 }
 
+/** Guards against privilege escalation: `permissions` belong to a role or user that the actor grants or changes. */
+export function requireAllPermissions(actor: Actor, permissions: readonly Permission[]): void {
+  for (const permission of permissions) requirePermission(actor, permission);
+}
+
 export function requireCounter(actor: Actor): Counter {
   if (actor.counter === null)
     throw new AppError('COUNTER_REQUIRED', `User (${actor.user.id}) has no counterId`);

@@ -1,3 +1,4 @@
+import type { AccountReference } from '@bus/contract';
 import { sql } from 'kysely';
 import type { Dependencies } from '../../context';
 import type { Database } from '../../db/schema';
@@ -6,6 +7,13 @@ import { addMinutes } from '../../values/business-time';
 import { hashText } from '../../values/hash';
 
 const WINDOW_MINUTES = 15;
+
+type LimitedAction = 'sign-in' | 'change-password' | 'request-reset-code' | 'reset-password';
+
+/** The key holds names instead of a user id, so that an unknown account is limited like an existing one. */
+export function buildAttemptKey(action: LimitedAction, account: AccountReference): string {
+  return JSON.stringify([action, account.companyCode, account.username]);
+}
 
 /**
  * Counts an attempt under `key`, and refuses it if the window already has `maxAttemptCount`.

@@ -10,11 +10,14 @@ import {
 import { getBearerToken } from '../../http/access-control';
 import type { Api } from '../../http/api';
 import { formatTimestamp } from '../../values/business-time';
+import { registerPasswordEndpoints } from './password-endpoints';
 import { deleteSession } from './sessions';
 import { signIn } from './sign-in';
 import { listStaff } from './staff';
 
 export function registerIdentityEndpoints(api: Api): void {
+  registerPasswordEndpoints(api);
+
   api.post(
     '/sessions',
     {

@@ -42,6 +42,10 @@ export async function deleteSession(db: Database, token: string): Promise<void> 
   await db.deleteFrom('session').where('tokenHash', '=', hashText(token)).execute();
 }
 
+export async function deleteUserSessions(db: Database, userId: string): Promise<void> {
+  await db.deleteFrom('session').where('userId', '=', userId).execute();
+}
+
 export async function deleteExpiredSessions({ db, clock }: Dependencies): Promise<void> {
   const idleSince = new Date(clock.now().getTime() - SESSION_IDLE_TIMEOUT_MS);
   await db.deleteFrom('session').where('lastUsedAt', '<=', idleSince).execute();

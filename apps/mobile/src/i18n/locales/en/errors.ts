@@ -16,10 +16,15 @@ export const errors = {
   DATABASE_UNAVAILABLE: 'The server is unavailable. Try again in a moment.',
 
   // Accounts
+  INCORRECT_PASSWORD: 'That isn’t your current password.',
+  INVALID_RESET_CODE: 'That code is wrong, expired or already used. Check it, or get a new one.',
   INVALID_CREDENTIALS: 'Invalid credentials. Check the company code, username and password.',
   ACCOUNT_DISABLED: 'Account disabled. Ask your admin to turn it back on.',
   NO_COUNTER_ASSIGNED: 'No counter assigned. Ask your admin to give you one.',
+  BUILT_IN_ROLE: 'Built-in roles can’t be changed.',
   COUNTER_REQUIRED: 'You need a counter to do this. An admin can assign one to your account.',
+  EMAIL_NOT_CONFIGURED: 'Your company doesn’t send codes by email. Ask your admin for a reset code.',
+  LAST_ADMIN: 'This is the only active admin. Make someone else an admin first.',
 
   // Setup
   DUPLICATE_RECORD: 'That already exists.',
