@@ -3,6 +3,7 @@ import type pg from 'pg';
 import type { Dependencies } from '../context';
 import { idempotencyJobs } from '../http/idempotency';
 import { createWorkerLogger } from '../logger';
+import { chargeJobs } from '../modules/charges/jobs';
 import { identityJobs } from '../modules/identity/jobs';
 import { salesJobs } from '../modules/sales/jobs';
 import type { Job } from './job';
@@ -11,6 +12,7 @@ const CONCURRENT_JOB_COUNT = 8;
 
 // prettier-ignore
 export const JOBS: Job[] = [
+  ...chargeJobs,
   ...idempotencyJobs,
   ...identityJobs,
   ...salesJobs,

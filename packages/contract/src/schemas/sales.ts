@@ -6,6 +6,8 @@ import { genderSchema } from './tickets';
 
 export const MAX_SEATS_PER_TICKET = 10;
 export const HOLD_DURATION_MINUTES = 10;
+/** A booking expires this long before departure. */
+export const BOOKING_CUTOFF_MINUTES = 120;
 
 export const seatNumbersSchema = z
   .array(seatNumberSchema)
@@ -33,8 +35,13 @@ export const passengerInputSchema = z.object({
 });
 export type PassengerInput = z.infer<typeof passengerInputSchema>;
 
+const passengerListSchema = z.array(passengerInputSchema).min(1).max(MAX_SEATS_PER_TICKET);
+
+export const bookInputSchema = z.object({ passengers: passengerListSchema });
+export type BookInput = z.infer<typeof bookInputSchema>;
+
 export const sellInputSchema = z.object({
-  passengers: z.array(passengerInputSchema).min(1).max(MAX_SEATS_PER_TICKET),
+  passengers: passengerListSchema.optional().describe('Optional when the ticket already has passengers.'),
   payment: paymentInputSchema,
 });
 export type SellInput = z.infer<typeof sellInputSchema>;

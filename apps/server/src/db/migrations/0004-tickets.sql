@@ -19,6 +19,7 @@ create table ticket (
   expires_at timestamptz,
   print_count integer not null default 0,
   replaced_by_ticket_id uuid references ticket,
+  replaced_ticket_ids uuid[] not null default '{}',
   created_at timestamptz not null,
   sold_at timestamptz,
   unique (company_id, pnr)
@@ -26,6 +27,7 @@ create table ticket (
 create index ticket_trip_index on ticket (trip_id);
 create index ticket_expiry_index on ticket (expires_at) where expires_at is not null;
 create index ticket_seller_index on ticket (agent_id, sold_at) where sold_at is not null;
+create index ticket_counter_index on ticket (company_id, counter_id, id) where status <> 'held';
 
 -- The primary key gives each seat one owner per leg. No row means that the leg is free.
 create table seat_inventory (
@@ -59,6 +61,7 @@ create table passenger (
   primary key (ticket_id, passenger_index)
 );
 create index passenger_phone_suffix_index on passenger (company_id, phone_suffix, ticket_id);
+create index passenger_search_index on passenger using gin (name gin_trgm_ops, phone gin_trgm_ops);
 
 create table ticket_event (
   id bigint generated always as identity,

@@ -15,8 +15,10 @@ export interface TicketTable {
   legCount: number;
   /** The scheduled business date at the boarding stop. */
   journeyDate: string;
+  /** A partial cancellation removes its seats. Cancelling the last seats leaves them here. */
   seatNumbers: string[];
   seatFareCents: number;
+  /** Fixed at the sale: a refund does not reduce it. */
   totalFareCents: number;
   /** The owner of the hold, and from the sale onward the seller. */
   agentId: string;
@@ -27,6 +29,8 @@ export interface TicketTable {
   expiresAt: Date | null;
   printCount: Generated<number>;
   replacedByTicketId: string | null;
+  /** The tickets that this one replaces, oldest first. Only cancelled trips lead to more than one. */
+  replacedTicketIds: Generated<string[]>;
   createdAt: Date;
   soldAt: Date | null;
 }

@@ -1,6 +1,13 @@
-import { holdInputSchema, idParamsSchema, sellInputSchema, ticketSchema } from '@bus/contract';
+import {
+  bookInputSchema,
+  holdInputSchema,
+  idParamsSchema,
+  sellInputSchema,
+  ticketSchema,
+} from '@bus/contract';
 import type { Api } from '../../http/api';
 import { idempotencyHeadersSchema, runIdempotent } from '../../http/idempotency';
+import { bookTicket } from './book-ticket';
 import { holdSeats } from './hold-seats';
 import { releaseHold } from './release-hold';
 import { sellTicket } from './sell-ticket';
@@ -35,6 +42,22 @@ export function registerSaleEndpoints(api: Api): void {
       },
     },
     (request) => runIdempotent(request, ticketSchema, (context) => releaseHold(context, request.params.id)),
+  );
+
+  api.post(
+    '/tickets/:id/book',
+    {
+      config: { permission: 'tickets.sell' },
+      schema: {
+        summary: 'Turn a hold into an unpaid booking',
+        headers: idempotencyHeadersSchema,
+        params: idParamsSchema,
+        body: bookInputSchema,
+        response: { 200: ticketSchema },
+      },
+    },
+    (request) =>
+      runIdempotent(request, ticketSchema, (context) => bookTicket(context, request.params.id, request.body)),
   );
 
   api.post(

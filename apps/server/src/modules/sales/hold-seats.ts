@@ -36,7 +36,7 @@ function assertSeatsExist(trip: TripRecord, seatNumbers: string[]): void {
   }
 }
 
-export async function holdSeats(context: ActorTransactionContext, input: HoldInput): Promise<Ticket> {
+async function createHold(context: ActorTransactionContext, input: HoldInput): Promise<Ticket> {
   const { db, actor, clock } = context;
   const { seatMapVersion: expectedVersion, ...selection } = input;
   const counter = requireCounter(actor);
@@ -90,4 +90,20 @@ export async function holdSeats(context: ActorTransactionContext, input: HoldInp
   });
   await insertTicketEvent(db, ticketId, { type: 'held', actor, createdAt: now });
   return getTicket(context, ticketId);
+}
+
+export async function holdSeats(context: ActorTransactionContext, input: HoldInput): Promise<Ticket> {
+  try {
+    return await createHold(context, input);
+  } catch (error) {
+    if (error instanceof AppError && error.code === 'SEAT_TAKEN') {
+      context.analytics?.trackEvent({
+        name: 'hold_conflict',
+        companyId: context.actor.company.id,
+        userId: context.actor.user.id,
+        seatCount: input.seatNumbers.length,
+      });
+    }
+    throw error;
+  }
 }

@@ -1,5 +1,6 @@
 import type { Ticket } from '@bus/contract';
 import type { ActorTransactionContext } from '../../context';
+import { cancelPendingCharges } from '../payments/queries';
 import { getTicket } from '../tickets/get-ticket';
 import { lockTicket } from '../tickets/queries';
 import { transitionTicket } from '../tickets/status';
@@ -12,6 +13,7 @@ export async function releaseHold(context: ActorTransactionContext, ticketId: st
   const now = clock.now();
   assertOwnActiveHold(ticket, actor, now);
 
+  await cancelPendingCharges(db, ticketId);
   await releaseSeats(db, ticket, { wasCancelled: false });
   await transitionTicket(db, ticket, { status: 'cancelled' }, { type: 'released', actor, createdAt: now });
   return getTicket(context, ticketId);

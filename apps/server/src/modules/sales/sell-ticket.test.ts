@@ -13,17 +13,9 @@ import {
 } from '@bus/test/factories/tickets';
 import { setUpTestServer } from '@bus/test/server/set-up-test-server';
 import { startTestServer } from '@bus/test/server/start-test-server';
+import { listTicketLedgerEntries } from '@bus/test/server/ticket-ledger';
 
 const server = setUpTestServer();
-
-function listLedgerEntries(ticket) {
-  return server.db
-    .selectFrom('ledgerEntry')
-    .selectAll()
-    .where('ticketId', '=', ticket.id)
-    .orderBy('id')
-    .execute();
-}
 
 test('a cash sale records a paid payment of the total fare', async () => {
   const company = await createTestCompany({ fareCents: 50_000 });
@@ -42,7 +34,7 @@ test("a sale writes the fare and the seller's commission to the ledger", async (
   const ticket = await createSoldTicket(company, { seatNumbers: ['A1', 'A2'] });
 
   const attribution = { userId: company.agent.user.id, counterId: company.counter.id, businessDate: TODAY };
-  expect(await listLedgerEntries(ticket)).toMatchObject([
+  expect(await listTicketLedgerEntries(server, ticket)).toMatchObject([
     { ...attribution, type: 'sale', method: 'cash', amountCents: 100_000 },
     { ...attribution, type: 'commission', method: null, amountCents: 5000 },
   ]);
@@ -114,7 +106,7 @@ test('a process whose clock is behind cannot sell a hold that lost one leg of on
   );
 
   expect(response.body.code).toBe('HOLD_EXPIRED');
-  expect(await listLedgerEntries(expiredHold)).toEqual([]);
+  expect(await listTicketLedgerEntries(server, expiredHold)).toEqual([]);
 });
 
 test('a hold cannot be sold after the coach departs', async () => {

@@ -1,18 +1,41 @@
-import type { Actor, TicketAction } from '@bus/contract';
+import type { TicketAction } from '@bus/contract';
+import type { ActorContext } from '../../context';
 import { hasPermission } from '../identity/actor';
 import { isTripOpen } from '../trips/departure-rules';
+import { findCancelRestriction, findRescheduleRestriction, isBookingOpen, isIssued } from './eligibility';
 import type { TicketRecord } from './queries';
 import { getEffectiveStatus, getTicketTripStatus } from './status';
 
-export function listAllowedActions(ticket: TicketRecord, actor: Actor, now: Date): TicketAction[] {
+export function listAllowedActions(
+  { actor, paymentGateways }: ActorContext,
+  ticket: TicketRecord,
+  now: Date,
+): TicketAction[] {
+  const gateway = paymentGateways.get(actor.company.code);
   const status = getEffectiveStatus(ticket, now);
-  const isOwnHold =
-    status === 'held' && ticket.agentId === actor.user.id && hasPermission(actor, 'tickets.sell');
-  const isIssued = status === 'booked' || status === 'sold';
+  const isOpen = isTripOpen(getTicketTripStatus(ticket, now));
+  const isSeller = hasPermission(actor, 'tickets.sell');
+  const isOwnHold = isSeller && status === 'held' && ticket.agentId === actor.user.id;
+  const canSell = isOpen && (isOwnHold || (isSeller && status === 'booked'));
 
   const actions: TicketAction[] = [];
-  if (isOwnHold && isTripOpen(getTicketTripStatus(ticket, now))) actions.push('sell');
+  if (canSell) actions.push('sell');
+  if (canSell && gateway !== undefined) actions.push('charge');
+  if (canSell && gateway?.chargeScannedCode !== undefined) actions.push('chargeScannedCode');
+  if (isOwnHold && isOpen && isBookingOpen(ticket, now)) actions.push('book');
   if (isOwnHold) actions.push('release');
-  if (isIssued && hasPermission(actor, 'tickets.print')) actions.push('print');
+  if (!isIssued(ticket, now)) return actions;
+
+  const canCancel =
+    hasPermission(actor, 'tickets.cancel') &&
+    ticket.seatNumbers.some((seatNumber) => findCancelRestriction(ticket, [seatNumber], now) === null);
+  const canReschedule =
+    hasPermission(actor, 'tickets.reschedule') && findRescheduleRestriction(ticket, now) === null;
+  if (hasPermission(actor, 'tickets.print')) actions.push('print');
+  if (canCancel) actions.push('cancel');
+  if (canCancel && status === 'sold') actions.push('refund');
+  if (canReschedule) actions.push('reschedule');
+  if (isSeller && isOpen) actions.push('changeSeat');
+  if (isSeller) actions.push('editPassenger');
   return actions;
 }

@@ -4,26 +4,23 @@ import type { ActorContext } from '../../context';
 import type { Database } from '../../db/schema';
 import { createNotFoundError } from '../../errors';
 import { formatTimestamp } from '../../values/business-time';
+import { convertToPayment } from '../payments/queries';
+import { convertToRefund } from '../payments/refund-queries';
 import { calculateDelayMinutes } from '../trips/departure-rules';
 import { listAllowedActions } from './allowed-actions';
+import { findRescheduleRestriction, isDisrupted, isIssued } from './eligibility';
 import { selectTicketRecords } from './queries';
 import { getEffectiveStatus, getTicketTripStatus } from './status';
 
 function selectTicketDetails(db: Database, companyId: string) {
   return selectTicketRecords(db, companyId)
-    .innerJoin('tripStop as dropping', (join) =>
-      join
-        .onRef('dropping.tripId', '=', 'ticket.tripId')
-        .onRef('dropping.stopId', '=', 'ticket.droppingStopId'),
-    )
     .innerJoin('stop as boardingStop', 'boardingStop.id', 'ticket.boardingStopId')
     .innerJoin('stop as droppingStop', 'droppingStop.id', 'ticket.droppingStopId')
     .innerJoin('route', 'route.id', 'trip.routeId')
     .innerJoin('coachLayout', 'coachLayout.id', 'trip.layoutId')
-    .select(['trip.routeId', 'route.name as routeName', 'coachLayout.name as coachType', 'trip.coachNumber'])
+    .select(['route.name as routeName', 'coachLayout.name as coachType', 'trip.coachNumber'])
     .select(['boardingStop.name as boardingStopName', 'droppingStop.name as droppingStopName'])
     .select((eb) => [
-      'dropping.expectedAt as arriveAt',
       jsonArrayFrom(
         eb
           .selectFrom('passenger')
@@ -38,10 +35,17 @@ function selectTicketDetails(db: Database, companyId: string) {
       jsonArrayFrom(
         eb
           .selectFrom('payment')
-          .select(['payment.id', 'method', 'payment.status', 'amountCents', 'reference', 'payment.createdAt'])
+          .selectAll('payment')
           .whereRef('payment.ticketId', '=', 'ticket.id')
           .orderBy('payment.id'),
       ).as('payments'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('refund')
+          .selectAll('refund')
+          .whereRef('refund.ticketId', '=', 'ticket.id')
+          .orderBy('refund.id'),
+      ).as('refunds'),
       jsonArrayFrom(
         eb
           .selectFrom('ticketEvent')
@@ -60,7 +64,8 @@ function selectTicketDetails(db: Database, companyId: string) {
     ]);
 }
 
-export async function getTicket({ db, actor, clock }: ActorContext, ticketId: string): Promise<Ticket> {
+export async function getTicket(context: ActorContext, ticketId: string): Promise<Ticket> {
+  const { db, actor, clock } = context;
   const row = await selectTicketDetails(db, actor.company.id)
     .where('ticket.id', '=', ticketId)
     .executeTakeFirstOrThrow(() => createNotFoundError('Ticket', ticketId));
@@ -76,14 +81,15 @@ export async function getTicket({ db, actor, clock }: ActorContext, ticketId: st
     arriveAt: formatTimestamp(row.arriveAt, timezone),
     delayMinutes: calculateDelayMinutes(row),
     expiresAt: row.expiresAt && formatTimestamp(row.expiresAt, timezone),
-    payments: row.payments.map((payment) => ({
-      ...payment,
-      createdAt: formatTimestamp(payment.createdAt, timezone),
-    })),
+    replacesTicketId: row.replacedTicketIds.at(-1) ?? null,
+    isDisrupted: isDisrupted(row),
+    restriction: isIssued(row, now) ? findRescheduleRestriction(row, now) : null,
+    payments: row.payments.map((payment) => convertToPayment(payment, timezone)),
+    refunds: row.refunds.map((refund) => convertToRefund(refund, actor)),
     history: row.history.map((event) => ({
       ...event,
       createdAt: formatTimestamp(event.createdAt, timezone),
     })),
-    allowedActions: listAllowedActions(row, actor, now),
+    allowedActions: listAllowedActions(context, row, now),
   };
 }

@@ -1,13 +1,60 @@
 import type { PassengerInput, PassengerLookup } from '@bus/contract';
+import { sql, type Updateable } from 'kysely';
 import type { Database } from '../../db/schema';
+import type { TicketTables } from '../../db/tables/tickets';
 import { createValidationError } from '../../errors';
 import type { TicketRecord } from './queries';
 
 // Must match the generated column passenger.phone_suffix.
 const PHONE_SUFFIX_LENGTH = 10;
 
-/** Stores one passenger for each of the ticket's seats. */
-export async function insertPassengers(
+export function getPhoneSuffix(phone: string): string {
+  return phone.replace('+', '').slice(-PHONE_SUFFIX_LENGTH);
+}
+
+/** Lists the passengers who are not cancelled. */
+export function listActivePassengers(db: Database, ticketId: string): Promise<PassengerInput[]> {
+  return db
+    .selectFrom('passenger')
+    .select(['seatNumber', 'name', 'phone', 'gender', 'idNumber'])
+    .where('ticketId', '=', ticketId)
+    .where('cancelledAt', 'is', null)
+    .orderBy('passengerIndex')
+    .execute();
+}
+
+/** A cancelled passenger is never updated, because another passenger of the ticket may have their seat now. */
+export async function updatePassengers(
+  db: Database,
+  ticketId: string,
+  seatNumbers: string[],
+  changes: Updateable<TicketTables['passenger']>,
+): Promise<void> {
+  await db
+    .updateTable('passenger')
+    .set(changes)
+    .where('ticketId', '=', ticketId)
+    .where('seatNumber', 'in', seatNumbers)
+    .where('cancelledAt', 'is', null)
+    .execute();
+}
+
+/** Replaces each of `oldSeatNumbers` with the new number at its index. One statement, so that seats can swap. */
+export async function renamePassengerSeats(
+  db: Database,
+  ticketId: string,
+  oldSeatNumbers: string[],
+  newSeatNumbers: string[],
+): Promise<void> {
+  await sql`
+    update passenger set seat_number = renamed.new_number
+    from unnest(${oldSeatNumbers}::text[], ${newSeatNumbers}::text[]) as renamed (old_number, new_number)
+    where ticket_id = ${ticketId} and seat_number = renamed.old_number and cancelled_at is null
+  `.execute(db);
+}
+
+/** Stores one passenger for each of the ticket's seats, over any that are already stored. */
+export async function savePassengers(
   db: Database,
   ticket: TicketRecord,
   passengers: PassengerInput[],
@@ -20,6 +67,13 @@ export async function insertPassengers(
       'passengers',
       `must have one entry for each seatNumber (${ticket.seatNumbers.join(', ')})`,
     );
+  }
+
+  if (ticket.hasPassengers) {
+    for (const { seatNumber, idNumber, ...fields } of passengers) {
+      await updatePassengers(db, ticket.id, [seatNumber], { ...fields, idNumber: idNumber || null });
+    }
+    return;
   }
 
   const rows = passengers.map((passenger, passengerIndex) => ({
@@ -42,7 +96,7 @@ export async function findReturningPassenger(
     .selectFrom('passenger')
     .select(['name', 'gender'])
     .where('companyId', '=', companyId)
-    .where('phoneSuffix', '=', phone.replace('+', '').slice(-PHONE_SUFFIX_LENGTH))
+    .where('phoneSuffix', '=', getPhoneSuffix(phone))
     .orderBy('ticketId', 'desc')
     .orderBy('passengerIndex')
     .limit(1)

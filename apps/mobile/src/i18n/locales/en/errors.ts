@@ -39,4 +39,15 @@ export const errors = {
   HOLD_EXPIRED: 'The hold has expired and the seats were released.',
   FARE_NOT_SET: 'This sub-route has no fare. Choose another one.',
   INVALID_TICKET_STATUS: 'This ticket has just changed. Check its status.',
+  SEAT_NOT_ON_TICKET: 'That seat is no longer on this ticket.',
+  BOOKING_CLOSED: 'Booking closes 2 hours before departure.',
+  PASSENGER_BOARDED: 'That passenger has already boarded.',
+  RESCHEDULE_NOT_ALLOWED: 'This ticket can’t be rescheduled.',
+  QUOTE_CHANGED: 'The amount has just changed. Check it and confirm again.',
+
+  // Payments and refunds
+  PAYMENT_REFERENCE_USED: 'That reference was already used for another payment.',
+  REFUND_APPROVAL_REQUIRED: 'This refund needs a supervisor.',
+  REFUND_METHOD_MISMATCH: 'A refund goes back the way it was paid.',
+  REFUND_ALREADY_PAID: 'This refund has already been paid.',
 };

@@ -1,0 +1,41 @@
+import type { CancelInput, Ticket } from '@bus/contract';
+import type { ActorTransactionContext } from '../../context';
+import type { RefundRecord } from '../payments/refund-queries';
+import { sumAmountCents } from '../payments/refund-rules';
+import { cancelSeats } from '../tickets/cancel-seats';
+import { getTicket } from '../tickets/get-ticket';
+import { insertTicketEvent } from '../tickets/history';
+import { lockTicket, type TicketRecord } from '../tickets/queries';
+import { assertQuoteUnchanged, planCancellation } from './quote-cancellation';
+import { createDueRefunds } from './refund-plan';
+
+/** Cancels seats of a locked ticket, and returns the refunds that become due. */
+export async function cancelLockedTicket(
+  context: ActorTransactionContext,
+  ticket: TicketRecord,
+  { seatNumbers = ticket.seatNumbers, feeWaiverReason }: CancelInput,
+): Promise<RefundRecord[]> {
+  const { db, actor, clock } = context;
+  const now = clock.now();
+  const isFeeWaived = feeWaiverReason !== undefined;
+  const cancellation = await planCancellation(context, ticket, { seatNumbers, isFeeWaived }, now);
+
+  await cancelSeats(db, ticket, seatNumbers, { actor, createdAt: now });
+  if (isFeeWaived) {
+    const details = { reason: feeWaiverReason };
+    await insertTicketEvent(db, ticket.id, { type: 'fee_waived', actor, createdAt: now, details });
+  }
+  const { feeCents } = cancellation;
+  return createDueRefunds(context, ticket, cancellation, { kind: 'cancellation', feeCents, seatNumbers });
+}
+
+export async function cancelTicket(
+  context: ActorTransactionContext,
+  ticketId: string,
+  input: CancelInput,
+): Promise<Ticket> {
+  const ticket = await lockTicket(context, context.actor.company.id, ticketId);
+  const refunds = await cancelLockedTicket(context, ticket, input);
+  assertQuoteUnchanged('expectedRefundCents', input.expectedRefundCents, sumAmountCents(refunds));
+  return getTicket(context, ticketId);
+}
