@@ -7,6 +7,7 @@ import { handleError, handleUnknownEndpoint } from './http/error-handler';
 import { registerIdempotencyEndpoints } from './http/idempotency';
 import { registerOpenApi, registerServiceEndpoints } from './http/service-endpoints';
 import { registerChargeEndpoints } from './modules/charges/endpoints';
+import { registerWebSockets } from './http/web-sockets';
 import { registerDepartureEndpoints } from './modules/departures/endpoints';
 import { registerIdentityEndpoints } from './modules/identity/endpoints';
 import { registerNotificationEndpoints } from './modules/notifications/endpoints';
@@ -17,6 +18,7 @@ import { registerSaleEndpoints } from './modules/sales/endpoints';
 import { registerCompanyEndpoints } from './modules/setup/company/endpoints';
 import { registerSetupEndpoints } from './modules/setup/endpoints';
 import { registerTicketEndpoints } from './modules/tickets/endpoints';
+import { registerTripChangeEndpoints } from './modules/trips/changes/endpoints';
 import { registerTripEndpoints } from './modules/trips/endpoints';
 
 const MAX_BODY_BYTES = 1024 * 1024;
@@ -35,6 +37,7 @@ async function registerModuleEndpoints(api: Api): Promise<void> {
   registerSaleEndpoints(api);
   registerSetupEndpoints(api);
   registerTicketEndpoints(api);
+  registerTripChangeEndpoints(api);
   registerTripEndpoints(api);
 }
 
@@ -59,6 +62,7 @@ export function buildApp(dependencies: Dependencies): Api {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownEndpoint);
   registerOpenApi(app);
+  registerWebSockets(app);
   app.register(registerGuardedEndpoints);
   return app;
 }

@@ -6,6 +6,8 @@ const environmentSchema = z.object({
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  PUSH_PROVIDER: z.enum(['expo']).optional(),
+  EXPO_ACCESS_TOKEN: z.string().min(1).optional(),
 });
 
 export type Config = z.infer<typeof environmentSchema>;

@@ -4,6 +4,8 @@ import type { Database } from './db/schema';
 import type { Analytics } from './services/analytics';
 import type { Clock } from './services/clock';
 import type { Mailer } from './services/mailer';
+import type { Notifier } from './services/notifier';
+import type { TripChangeBus } from './services/trip-change-bus';
 import type { PaymentGateway } from './services/payment-gateway';
 
 /** What an entry point builds and passes to the app and the jobs. A service that is not configured is null. */
@@ -15,6 +17,8 @@ export interface Dependencies {
   mailer: Mailer | null;
   /** By company code. A company without a gateway takes QR payments by typed reference only. */
   paymentGateways: ReadonlyMap<string, PaymentGateway>;
+  notifier: Notifier | null;
+  tripChangeBus: TripChangeBus;
 }
 
 export interface ActorContext extends Dependencies {

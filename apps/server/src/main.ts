@@ -1,3 +1,5 @@
+import { createExpoNotifier } from './adapters/expo-notifier';
+import { startTripChangeBus } from './adapters/postgres-trip-change-bus';
 import { readSmtpConfig } from './adapters/smtp-config';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './adapters/system-clock';
@@ -16,6 +18,7 @@ await runCommand(async () => {
   const smtpConfig = readSmtpConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
   const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+  await assertDatabaseMigrated(pool);
   const dependencies: Dependencies = {
     db: createDatabase(pool),
     logger,
@@ -23,8 +26,12 @@ await runCommand(async () => {
     clock: systemClock,
     mailer: smtpConfig && createSmtpMailer(smtpConfig),
     paymentGateways: new Map(),
+    notifier:
+      config.PUSH_PROVIDER === 'expo'
+        ? createExpoNotifier({ accessToken: config.EXPO_ACCESS_TOKEN }, logger)
+        : null,
+    tripChangeBus: startTripChangeBus(config.DATABASE_URL, logger),
   };
-  await assertDatabaseMigrated(pool);
 
   const worker = await startWorker(pool, dependencies);
   const app = buildApp(dependencies);
@@ -34,5 +41,6 @@ await runCommand(async () => {
   logger.info({ signal: await shutdownSignal }, 'Finishing open requests and jobs before exit');
   await app.close();
   await worker.stop();
+  await dependencies.tripChangeBus.close();
   await pool.end();
 });

@@ -1,3 +1,4 @@
+import { startTripChangeBus } from '@bus/server/adapters/postgres-trip-change-bus';
 import type { Dependencies } from '@bus/server/context';
 import { createDatabase } from '@bus/server/db/database';
 import { migrateDatabase } from '@bus/server/db/migrate';
@@ -7,6 +8,7 @@ import { createDatabaseIfMissing } from './databases';
 import { createFakeAnalytics, type FakeAnalytics } from './fakes/fake-analytics';
 import { createFakeClock, type FakeClock } from './fakes/fake-clock';
 import { createFakeMailer, type FakeMailer } from './fakes/fake-mailer';
+import { createFakeNotifier, type FakeNotifier } from './fakes/fake-notifier';
 import type { FakePaymentGateway } from './fakes/fake-payment-gateway';
 
 const POOL_SIZE = 10;
@@ -18,6 +20,7 @@ export interface DevEnvironment extends Dependencies {
   clock: FakeClock;
   mailer: FakeMailer;
   paymentGateways: Map<string, FakePaymentGateway>;
+  notifier: FakeNotifier;
 }
 
 /** Creates the database if it is missing, and migrates it. */
@@ -37,9 +40,12 @@ export async function createDevEnvironment(
     clock,
     mailer: createFakeMailer(),
     paymentGateways: new Map(),
+    notifier: createFakeNotifier(),
+    tripChangeBus: startTripChangeBus(databaseUrl, logger),
   };
 }
 
 export async function closeDevEnvironment(environment: DevEnvironment): Promise<void> {
+  await environment.tripChangeBus.close();
   await environment.pool.end();
 }

@@ -20,6 +20,7 @@ export * from './schemas/sales';
 export * from './schemas/sessions';
 export * from './schemas/ticket-changes';
 export * from './schemas/tickets';
+export * from './schemas/trip-changes';
 export * from './schemas/trip-setup';
 export * from './schemas/trips';
 export * from './values/date-range';

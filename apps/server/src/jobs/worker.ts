@@ -5,6 +5,7 @@ import { idempotencyJobs } from '../http/idempotency';
 import { createWorkerLogger } from '../logger';
 import { chargeJobs } from '../modules/charges/jobs';
 import { identityJobs } from '../modules/identity/jobs';
+import { notificationJobs } from '../modules/notifications/jobs';
 import { salesJobs } from '../modules/sales/jobs';
 import type { Job } from './job';
 
@@ -15,6 +16,7 @@ export const JOBS: Job[] = [
   ...chargeJobs,
   ...idempotencyJobs,
   ...identityJobs,
+  ...notificationJobs,
   ...salesJobs,
 ];
 

@@ -6,6 +6,7 @@ import { clockPanel } from './clock-panel';
 import { companiesPanel } from './companies-panel';
 import { emailsPanel } from './emails-panel';
 import type { ConsolePanel } from './panel';
+import { pushPanel } from './push-panel';
 import { paymentGatewayPanel } from './payment-gateway-panel';
 
 // prettier-ignore
@@ -15,6 +16,7 @@ const PANELS: ConsolePanel[] = [
   companiesPanel,
   emailsPanel,
   paymentGatewayPanel,
+  pushPanel,
 ];
 
 export function registerDevConsole(api: Api, environment: DevEnvironment): void {

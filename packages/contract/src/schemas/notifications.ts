@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { DEFAULT_LANGUAGE, languageSchema } from '../values/language';
 import { timestampSchema } from './common';
 
-export const notificationKindSchema = z.enum([
+const notificationKindSchema = z.enum([
   'trip_delayed',
   'trip_cancelled',
   'layout_changed',
@@ -32,3 +33,15 @@ export type Notification = z.infer<typeof notificationSchema>;
 
 export const unreadCountSchema = z.object({ unreadCount: z.int() });
 export type UnreadCount = z.infer<typeof unreadCountSchema>;
+
+/** The Android notification channel that the app creates and the server sends to. */
+export const PUSH_CHANNEL_ID = 'operations';
+
+export const pushDataSchema = recordReferenceSchema.extend({ notificationId: z.guid() });
+export type PushData = z.infer<typeof pushDataSchema>;
+
+export const pushDeviceInputSchema = z.object({
+  pushToken: z.string().regex(/^Expo(nent)?PushToken\[[!-~]{1,200}\]$/, 'must be an Expo push token'),
+  language: languageSchema.default(DEFAULT_LANGUAGE),
+});
+export type PushDeviceInput = z.infer<typeof pushDeviceInputSchema>;

@@ -1,3 +1,4 @@
+import type { Language } from '@bus/contract';
 import type { Generated, JSONColumnType } from 'kysely';
 import type { NotificationEvent } from '../../modules/notifications/events';
 
@@ -10,4 +11,6 @@ export interface NotificationTables {
     isRead: Generated<boolean>;
     createdAt: Date;
   };
+  pushDevice: { pushToken: string; sessionTokenHash: string; language: Language };
+  pushReceipt: { receiptId: string; pushToken: string; sentAt: Date };
 }

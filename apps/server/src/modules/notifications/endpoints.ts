@@ -3,8 +3,11 @@ import {
   idParamsSchema,
   notificationSchema,
   pageQuerySchema,
+  pushDeviceInputSchema,
   unreadCountSchema,
 } from '@bus/contract';
+import { runTransaction } from '../../context';
+import { getBearerToken } from '../../http/access-control';
 import type { Api } from '../../http/api';
 import { getRequestLanguage } from '../../i18n/request-language';
 import {
@@ -13,6 +16,7 @@ import {
   markAllNotificationsRead,
   markNotificationRead,
 } from './inbox';
+import { registerPushDevice } from './push-devices';
 
 export function registerNotificationEndpoints(api: Api): void {
   api.get(
@@ -60,5 +64,19 @@ export function registerNotificationEndpoints(api: Api): void {
       },
     },
     (request) => markAllNotificationsRead(request.actorContext),
+  );
+
+  api.put(
+    '/sessions/current/push-device',
+    {
+      config: { permission: 'authenticated' },
+      schema: { summary: 'Send pushes to this device until the session ends', body: pushDeviceInputSchema },
+    },
+    async (request, reply) => {
+      await runTransaction(request.actorContext, (context) =>
+        registerPushDevice(context, getBearerToken(request), request.body),
+      );
+      return reply.code(204).send();
+    },
   );
 }

@@ -1,4 +1,4 @@
-import { type Company, formatMoney, type RecordReference } from '@bus/contract';
+import { type Company, formatMoney, formatPnr, type RecordReference } from '@bus/contract';
 import { formatDateTime, formatMinutes } from '../../i18n/format';
 import type { Translator } from '../../i18n/translator';
 import { formatTimestamp } from '../../values/business-time';
@@ -36,10 +36,12 @@ function renderTripEvent(t: Translator, event: TripEvent, timezone: string): Not
 }
 
 function renderMoneyEvent(t: Translator, event: MoneyEvent, currency: string): NotificationText {
+  const amount = formatMoney(event.amountCents, currency);
+  const pnr = 'pnr' in event ? formatPnr(event.pnr) : undefined;
   const key = TEXT_KEY_BY_KIND[event.kind];
   return {
     title: t(`notifications.${key}.title`),
-    body: t(`notifications.${key}.body`, { ...event, amount: formatMoney(event.amountCents, currency) }),
+    body: t(`notifications.${key}.body`, { ...event, amount, pnr }),
   };
 }
 

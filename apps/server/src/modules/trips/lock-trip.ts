@@ -7,18 +7,21 @@ export interface TripLock {
   seatMapVersion: number;
 }
 
-function incrementSeatMapVersion(
-  { db }: TransactionContext,
+/** Also reports the new version to open seat maps, if the transaction commits. */
+async function incrementSeatMapVersion(
+  { db, runAfterCommit, tripChangeBus }: TransactionContext,
   companyId: string,
   tripId: string | Expression<string>,
 ): Promise<TripLock | undefined> {
-  return db
+  const lock = await db
     .updateTable('trip')
     .set((eb) => ({ seatMapVersion: eb('seatMapVersion', '+', 1) }))
     .where('companyId', '=', companyId)
     .where('id', '=', tripId)
     .returning(['id as tripId', 'seatMapVersion'])
     .executeTakeFirst();
+  if (lock !== undefined) runAfterCommit(() => tripChangeBus.publishChange(lock));
+  return lock;
 }
 
 /**
