@@ -1,4 +1,6 @@
 import { createExpoNotifier } from './adapters/expo-notifier';
+import { createMixpanelAnalytics } from './adapters/mixpanel-analytics';
+import { createPaymentGateways } from './adapters/payment-gateways';
 import { startTripChangeBus } from './adapters/postgres-trip-change-bus';
 import { readSmtpConfig } from './adapters/smtp-config';
 import { createSmtpMailer } from './adapters/smtp-mailer';
@@ -22,10 +24,10 @@ await runCommand(async () => {
   const dependencies: Dependencies = {
     db: createDatabase(pool),
     logger,
-    analytics: null,
+    analytics: createMixpanelAnalytics(process.env, logger),
     clock: systemClock,
     mailer: smtpConfig && createSmtpMailer(smtpConfig),
-    paymentGateways: new Map(),
+    paymentGateways: createPaymentGateways(process.env, systemClock),
     notifier:
       config.PUSH_PROVIDER === 'expo'
         ? createExpoNotifier({ accessToken: config.EXPO_ACCESS_TOKEN }, logger)
