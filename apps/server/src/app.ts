@@ -9,6 +9,7 @@ import { registerOpenApi, registerServiceEndpoints } from './http/service-endpoi
 import { registerChargeEndpoints } from './modules/charges/endpoints';
 import { registerWebSockets } from './http/web-sockets';
 import { registerDepartureEndpoints } from './modules/departures/endpoints';
+import { registerDepositEndpoints } from './modules/deposits/endpoints';
 import { registerIdentityEndpoints } from './modules/identity/endpoints';
 import { registerNotificationEndpoints } from './modules/notifications/endpoints';
 import { registerRefundEndpoints } from './modules/refunds/endpoints';
@@ -28,6 +29,7 @@ async function registerModuleEndpoints(api: Api): Promise<void> {
   registerChargeEndpoints(api);
   registerDepartureEndpoints(api);
   registerCompanyEndpoints(api);
+  registerDepositEndpoints(api);
   registerIdempotencyEndpoints(api);
   registerIdentityEndpoints(api);
   registerNotificationEndpoints(api);

@@ -10,6 +10,7 @@ export * from './schemas/dashboard';
 export * from './schemas/departure-costs';
 export * from './schemas/departures';
 export * from './schemas/disruptions';
+export * from './schemas/deposits';
 export * from './schemas/identity';
 export * from './schemas/notifications';
 export * from './schemas/payments';

@@ -8,6 +8,8 @@ import {
   dailyReportSchema,
   dashboardQuerySchema,
   dashboardSchema,
+  reportExportQuerySchema,
+  reportExportSchema,
   reportFilterSchema,
   salesReportQuerySchema,
   salesReportSchema,
@@ -16,6 +18,8 @@ import {
   transactionSchema,
 } from '@bus/contract';
 import type { Api } from '../../http/api';
+import { getRequestLanguage } from '../../i18n/request-language';
+import { exportReport } from './export-report';
 import { getBalance, listBalances } from './get-balance';
 import { getCommissionReport } from './get-commission-report';
 import { getDailyReport } from './get-daily-report';
@@ -117,5 +121,18 @@ export function registerReportEndpoints(api: Api): void {
       },
     },
     (request) => getSalesReport(request.actorContext, request.query),
+  );
+
+  api.get(
+    '/reports/export',
+    {
+      config: { permission: 'authenticated' },
+      schema: {
+        summary: 'Export a report as an XLSX file',
+        querystring: reportExportQuerySchema,
+        response: { 200: reportExportSchema },
+      },
+    },
+    (request) => exportReport(request.actorContext, request.query, getRequestLanguage(request)),
   );
 }

@@ -30,6 +30,12 @@ export const errors = {
   DUPLICATE_RECORD: 'That already exists.',
   RECORD_IN_USE: 'This is still in use.',
 
+  // Deposits and reports
+  DEPOSIT_ALREADY_CONFIRMED: 'The office has already confirmed this deposit, so it is final.',
+  DEPOSIT_AMOUNT_MISMATCH: 'That isn’t the recorded amount. Count again, or have the deposit corrected.',
+  DEPOSIT_SELF_CONFIRMATION: 'You recorded this deposit, so someone else must confirm it.',
+  EXPORT_TOO_LARGE: 'Too many transactions for one file. Choose fewer days, or one agent.',
+
   // Trips
   TRIP_DEPARTED: 'The coach has already left this stop.',
   TRIP_CANCELLED: 'This trip is cancelled.',

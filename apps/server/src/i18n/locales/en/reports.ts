@@ -1,1 +1,57 @@
-export const reports = {};
+export const reports = {
+  // These two groups name worksheets, so each text has at most 31 characters.
+  titles: {
+    daily: 'Daily sales',
+    date: 'Sales by date',
+    coach: 'Sales by coach',
+    counter: 'Sales by counter',
+  },
+  sheets: {
+    transactions: 'Transactions',
+    typedReferences: 'Typed references',
+    gatewayPayments: 'Confirmed by gateway',
+  },
+  range: '{{fromDate}} to {{toDate}}',
+  allAgents: 'All agents',
+  currency: 'Amounts in {{currency}}',
+  total: 'Total',
+  noCounter: 'No counter',
+  rowHeadings: { daily: 'Payment method', date: 'Date', coach: 'Coach', counter: 'Counter' },
+  figures: {
+    tripCount: 'Trips',
+    loadFactor: 'Load factor',
+    soldTicketCount: 'Tickets',
+    grossSalesCents: 'Gross sales',
+    refundsCents: 'Refunds',
+    netSalesCents: 'Net sales',
+    netCashCents: 'Net cash',
+    commissionCents: 'Commission',
+    overpaymentsCents: 'Overpayments',
+    transfersCents: 'Rescheduled fares',
+    costsCents: 'Costs',
+    marginCents: 'Margin',
+  },
+  transactionHeadings: {
+    time: 'Time',
+    type: 'Type',
+    pnr: 'PNR',
+    reference: 'Reference',
+    amount: 'Amount',
+    user: 'Staff',
+  },
+  channels: {
+    cash: 'Cash',
+    card: 'Card, typed reference',
+    qr: 'QR, typed reference',
+    gateway: 'QR, confirmed by gateway',
+  },
+  entryTypes: {
+    sale: 'Sale',
+    refund: 'Refund',
+    commission: 'Commission',
+    deposit: 'Office deposit',
+    cost: 'Departure cost',
+    overpayment: 'Overpayment',
+    transfer: 'Rescheduled fare',
+  },
+};
