@@ -59,3 +59,41 @@ export async function createTrip(company, { hoursUntilDeparture = 30, ...fields 
     }),
   );
 }
+
+/** Returns the first page of a setup list. */
+export async function listItems(company, path, query) {
+  return (await readBody(company.admin.get(path, query))).items;
+}
+
+/** Builds the `stops` of a route, one hour apart. */
+export function buildRouteStops(stops) {
+  return stops.map((stop, index) => ({ stopId: stop.id, offsetMinutes: index * 60 }));
+}
+
+/** Creates a route without fares, whose stops are named from "Stop 1". */
+export async function createLongRoute(company, stopCount) {
+  const stops = await Promise.all(
+    Array.from({ length: stopCount }, (_, index) => createStop(company, { name: `Stop ${index + 1}` })),
+  );
+  return createRoute(company, { name: 'Local service', stops });
+}
+
+/** Builds a series of three trips: daily at 08:00 from 10 to 12 January. */
+export function buildSeriesInput(company, fields) {
+  return {
+    routeId: company.route.id,
+    layoutId: company.layout.id,
+    coachNumber: '214',
+    fromDate: '2027-01-10',
+    toDate: '2027-01-12',
+    time: '08:00',
+    weekdays: [0, 1, 2, 3, 4, 5, 6],
+    ...fields,
+  };
+}
+
+/** Creates a series, and returns all of the company's trips in departure order. */
+export async function createTripSeries(company, fields) {
+  await readBody(company.admin.post('/v1/trip-series', buildSeriesInput(company, fields)));
+  return listItems(company, '/v1/trips');
+}

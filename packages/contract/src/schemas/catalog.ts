@@ -51,6 +51,7 @@ export const routeSchema = z.object({
   id: z.string(),
   name: z.string(),
   stops: z.array(z.object({ stopId: z.string(), name: z.string(), offsetMinutes: z.int() })),
+  pricedSegmentCount: z.int().describe('How many segments have a fare for at least one coach layout.'),
 });
 export type Route = z.infer<typeof routeSchema>;
 
@@ -72,24 +73,30 @@ const layoutCellInputSchema = z
     message: 'is required when type is seat',
   });
 
-export const coachLayoutInputSchema = z
-  .object({
-    name: createTextSchema(1, 60),
-    rowCount: z.int().min(1).max(MAX_LAYOUT_ROW_COUNT),
-    columnCount: z.int().min(1).max(MAX_LAYOUT_COLUMN_COUNT),
-    cells: z
-      .array(layoutCellInputSchema)
-      .max(MAX_LAYOUT_ROW_COUNT * MAX_LAYOUT_COLUMN_COUNT)
-      .refine((cells) => listSeatNumbers(cells).length > 0, 'must contain at least one seat')
-      .refine(
-        (cells) => hasUniqueValues(cells.flatMap((cell) => cell.seatNumber ?? [])),
-        'seatNumber values must be unique',
-      ),
-  })
-  .refine((layout) => layout.cells.length === layout.rowCount * layout.columnCount, {
-    path: ['cells'],
-    message: 'length must equal rowCount × columnCount',
-  });
+const coachLayoutFieldsSchema = z.object({
+  name: createTextSchema(1, 60),
+  rowCount: z.int().min(1).max(MAX_LAYOUT_ROW_COUNT),
+  columnCount: z.int().min(1).max(MAX_LAYOUT_COLUMN_COUNT),
+  cells: z
+    .array(layoutCellInputSchema)
+    .max(MAX_LAYOUT_ROW_COUNT * MAX_LAYOUT_COLUMN_COUNT)
+    .refine((cells) => listSeatNumbers(cells).length > 0, 'must contain at least one seat')
+    .refine(
+      (cells) => hasUniqueValues(cells.flatMap((cell) => cell.seatNumber ?? [])),
+      'seatNumber values must be unique',
+    ),
+});
+
+export function hasCompleteGrid(layout: z.infer<typeof coachLayoutFieldsSchema>): boolean {
+  return layout.cells.length === layout.rowCount * layout.columnCount;
+}
+
+export const coachLayoutChangesSchema = coachLayoutFieldsSchema.partial();
+
+export const coachLayoutInputSchema = coachLayoutFieldsSchema.refine(hasCompleteGrid, {
+  path: ['cells'],
+  message: 'length must equal rowCount × columnCount',
+});
 export type CoachLayoutInput = z.infer<typeof coachLayoutInputSchema>;
 
 export const coachLayoutSchema = z.object({
@@ -113,6 +120,43 @@ export type FareInput = z.infer<typeof fareInputSchema>;
 
 export const fareSchema = fareInputSchema.extend({ id: z.string(), layoutId: z.string().nullable() });
 export type Fare = z.infer<typeof fareSchema>;
+
+export const fareListQuerySchema = searchPageQuerySchema.extend({ routeId: idSchema.optional() });
+export type FareListQuery = z.infer<typeof fareListQuerySchema>;
+
+export const routeFaresQuerySchema = z.object({
+  layoutId: idSchema.optional().describe("Adds this layout's fares to those that name no layout."),
+  fromStopId: idSchema.optional().describe('Limits `fares`, but not `origins`, to one from stop.'),
+});
+export type RouteFaresQuery = z.infer<typeof routeFaresQuerySchema>;
+
+export const routeFaresSchema = z.object({
+  fares: z.array(fareSchema),
+  origins: z.array(z.object({ fromStopId: z.string(), pricedSegmentCount: z.int() })),
+});
+export type RouteFares = z.infer<typeof routeFaresSchema>;
+
+const segmentFareInputSchema = z.object({
+  fromStopId: idSchema,
+  toStopId: idSchema,
+  layoutId: idSchema.nullable().default(null),
+  amountCents: amountCentsSchema.nullable().describe('Null deletes the fare.'),
+});
+export type SegmentFareInput = z.infer<typeof segmentFareInputSchema>;
+
+/** Identifies a fare within its route. */
+export function getFareKey(fare: Omit<SegmentFareInput, 'amountCents'>): string {
+  return [fare.fromStopId, fare.toStopId, fare.layoutId].join(':');
+}
+
+export const routeFaresInputSchema = z.object({
+  fares: z
+    .array(segmentFareInputSchema)
+    .refine(
+      (fares) => hasUniqueValues(fares.map(getFareKey)),
+      'fromStopId, toStopId and layoutId must be unique together',
+    ),
+});
 
 export const cancelRuleInputSchema = z.object({
   minHoursBeforeDeparture: z

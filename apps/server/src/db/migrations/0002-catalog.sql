@@ -38,6 +38,8 @@ create table fare (
   amount_cents bigint not null check (amount_cents >= 0),
   constraint fare_segment_key unique nulls not distinct (route_id, from_stop_id, to_stop_id, layout_id)
 );
+create index fare_company_index on fare (company_id, id);
+create index fare_layout_index on fare (layout_id, route_id) where layout_id is not null;
 
 create table cancel_rule (
   id uuid primary key,

@@ -1,6 +1,13 @@
-import { type CoachLayout, type CoachLayoutInput, listSeatNumbers } from '@bus/contract';
+import {
+  type CoachLayout,
+  type CoachLayoutInput,
+  listSeatNumbers,
+  type Page,
+  type SearchPageQuery,
+} from '@bus/contract';
 import { rejectDuplicate } from '../../db/errors';
 import { createId } from '../../db/ids';
+import { containsText, readPageByName } from '../../db/paging';
 import type { Database } from '../../db/schema';
 import { createNotFoundError } from '../../errors';
 
@@ -26,6 +33,17 @@ export function getCoachLayout(db: Database, companyId: string, layoutId: string
     .executeTakeFirstOrThrow(() => createNotFoundError('Coach layout', layoutId));
 }
 
+export function listCoachLayouts(
+  db: Database,
+  companyId: string,
+  filter: SearchPageQuery,
+): Promise<Page<CoachLayout>> {
+  const query = selectCoachLayouts(db, companyId)
+    .where('archivedAt', 'is', null)
+    .where(containsText('name', filter.query));
+  return readPageByName(query, 'coachLayout', filter);
+}
+
 export async function insertCoachLayout(
   db: Database,
   companyId: string,
@@ -35,4 +53,20 @@ export async function insertCoachLayout(
   const layout = { ...input, id: createId(), companyId, cells: JSON.stringify(input.cells), seatNumbers };
   await rejectDuplicate('name', db.insertInto('coachLayout').values(layout).execute());
   return { ...input, id: layout.id, seatCount: seatNumbers.length };
+}
+
+export async function updateCoachLayout(
+  db: Database,
+  layoutId: string,
+  { name, rowCount, columnCount, cells }: CoachLayoutInput,
+): Promise<void> {
+  const update = db
+    .updateTable('coachLayout')
+    .set({ name, rowCount, columnCount, cells: JSON.stringify(cells), seatNumbers: listSeatNumbers(cells) })
+    .where('id', '=', layoutId);
+  await rejectDuplicate('name', update.execute());
+}
+
+export async function archiveCoachLayout(db: Database, layoutId: string, archivedAt: Date): Promise<void> {
+  await db.updateTable('coachLayout').set({ archivedAt }).where('id', '=', layoutId).execute();
 }

@@ -1,11 +1,13 @@
-import type { Route, RouteInput } from '@bus/contract';
+import type { Page, Route, RouteInput, SearchPageQuery } from '@bus/contract';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { rejectDuplicate } from '../../db/errors';
 import { createId } from '../../db/ids';
+import { containsText, readPageByName } from '../../db/paging';
 import type { Database } from '../../db/schema';
 import { createNotFoundError } from '../../errors';
 
-export function getRoute(db: Database, companyId: string, routeId: string): Promise<Route> {
+function selectRoutes(db: Database, companyId: string) {
   return db
     .selectFrom('route')
     .select((eb) => [
@@ -19,17 +21,49 @@ export function getRoute(db: Database, companyId: string, routeId: string): Prom
           .whereRef('routeStop.routeId', '=', 'route.id')
           .orderBy('routeStop.stopIndex'),
       ).as('stops'),
+      eb
+        .selectFrom('fare')
+        .select(sql<number>`count(distinct (from_stop_id, to_stop_id))`.as('count'))
+        .whereRef('fare.routeId', '=', 'route.id')
+        .$asScalar()
+        .as('pricedSegmentCount'),
     ])
     .where('route.companyId', '=', companyId)
-    .where('route.archivedAt', 'is', null)
+    .where('route.archivedAt', 'is', null);
+}
+
+export function getRoute(db: Database, companyId: string, routeId: string): Promise<Route> {
+  return selectRoutes(db, companyId)
     .where('route.id', '=', routeId)
     .executeTakeFirstOrThrow(() => createNotFoundError('Route', routeId));
 }
 
+export function listRoutes(db: Database, companyId: string, filter: SearchPageQuery): Promise<Page<Route>> {
+  const query = selectRoutes(db, companyId).where(containsText('route.name', filter.query));
+  return readPageByName(query, 'route', filter);
+}
+
+export async function replaceRouteStops(
+  db: Database,
+  routeId: string,
+  stops: RouteInput['stops'],
+): Promise<void> {
+  const routeStops = stops.map((stop, stopIndex) => ({ ...stop, routeId, stopIndex }));
+  await db.deleteFrom('routeStop').where('routeId', '=', routeId).execute();
+  await db.insertInto('routeStop').values(routeStops).execute();
+}
+
 export async function insertRoute(db: Database, companyId: string, input: RouteInput): Promise<string> {
   const route = { id: createId(), companyId, name: input.name };
-  const routeStops = input.stops.map((stop, stopIndex) => ({ ...stop, routeId: route.id, stopIndex }));
   await rejectDuplicate('name', db.insertInto('route').values(route).execute());
-  await db.insertInto('routeStop').values(routeStops).execute();
+  await replaceRouteStops(db, route.id, input.stops);
   return route.id;
+}
+
+export async function renameRoute(db: Database, routeId: string, name: string): Promise<void> {
+  await rejectDuplicate('name', db.updateTable('route').set({ name }).where('id', '=', routeId).execute());
+}
+
+export async function archiveRoute(db: Database, routeId: string, archivedAt: Date): Promise<void> {
+  await db.updateTable('route').set({ archivedAt }).where('id', '=', routeId).execute();
 }

@@ -13,6 +13,12 @@ function selectStops(db: Database, companyId: string) {
     .where('archivedAt', 'is', null);
 }
 
+export function getStop(db: Database, companyId: string, stopId: string): Promise<Stop> {
+  return selectStops(db, companyId)
+    .where('id', '=', stopId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Stop', stopId));
+}
+
 export async function assertStopsExist(db: Database, companyId: string, stopIds: string[]): Promise<void> {
   const stops = await selectStops(db, companyId).where('id', 'in', stopIds).execute();
   const missingId = stopIds.find((stopId) => !stops.some((stop) => stop.id === stopId));
@@ -30,4 +36,12 @@ export async function insertStop(db: Database, companyId: string, input: StopInp
   const stop = { ...input, id: createId(), companyId };
   await rejectDuplicate('name', db.insertInto('stop').values(stop).execute());
   return stop;
+}
+
+export async function updateStop(db: Database, { id, ...fields }: Stop): Promise<void> {
+  await rejectDuplicate('name', db.updateTable('stop').set(fields).where('id', '=', id).execute());
+}
+
+export async function archiveStop(db: Database, stopId: string, archivedAt: Date): Promise<void> {
+  await db.updateTable('stop').set({ archivedAt }).where('id', '=', stopId).execute();
 }

@@ -6,6 +6,7 @@ import { registerFareEndpoints } from './fares/endpoints';
 import { registerRoleEndpoints } from './roles/endpoints';
 import { registerRouteEndpoints } from './routes/endpoints';
 import { registerStopEndpoints } from './stops/endpoints';
+import { registerSetupSummaryEndpoints } from './summary/endpoints';
 import { registerTripSetupEndpoints } from './trips/endpoints';
 import { registerUserEndpoints } from './users/endpoints';
 
@@ -16,6 +17,7 @@ export function registerSetupEndpoints(api: Api): void {
   registerFareEndpoints(api);
   registerRoleEndpoints(api);
   registerRouteEndpoints(api);
+  registerSetupSummaryEndpoints(api);
   registerStopEndpoints(api);
   registerTripSetupEndpoints(api);
   registerUserEndpoints(api);

@@ -1,13 +1,17 @@
-import type { Counter, CounterInput } from '@bus/contract';
+import type { Counter, CounterSetupInput } from '@bus/contract';
 import type { ActorTransactionContext } from '../../../context';
 import { assertStopsExist } from '../../catalog/stops';
-import { getCounter, insertCounter } from '../../identity/counters';
+import { requirePermission } from '../../identity/actor';
+import { assignCounter, getCounter, insertCounter } from '../../identity/counters';
 
 export async function createCounter(
   { db, actor }: ActorTransactionContext,
-  input: CounterInput,
+  input: CounterSetupInput,
 ): Promise<Counter> {
+  if (input.shouldAssignToSelf) requirePermission(actor, 'users.manage');
   await assertStopsExist(db, actor.company.id, [input.stopId]);
+
   const counterId = await insertCounter(db, actor.company.id, input);
+  if (input.shouldAssignToSelf) await assignCounter(db, actor.user.id, counterId);
   return getCounter(db, actor.company.id, counterId);
 }

@@ -1,6 +1,15 @@
-import { createPageSchema, stopInputSchema, stopListQuerySchema, stopSchema } from '@bus/contract';
+import {
+  createPageSchema,
+  idParamsSchema,
+  stopInputSchema,
+  stopListQuerySchema,
+  stopSchema,
+} from '@bus/contract';
 import type { Api } from '../../../http/api';
-import { insertStop, listStops } from '../../catalog/stops';
+import { runSetupTransaction } from '../../catalog/setup-lock';
+import { getStop, insertStop, listStops } from '../../catalog/stops';
+import { deleteStop } from './delete-stop';
+import { editStop } from './edit-stop';
 
 export function registerStopEndpoints(api: Api): void {
   api.get(
@@ -16,6 +25,15 @@ export function registerStopEndpoints(api: Api): void {
     ({ actorContext: { db, actor }, query }) => listStops(db, actor.company.id, query),
   );
 
+  api.get(
+    '/stops/:id',
+    {
+      config: { permission: 'authenticated' },
+      schema: { summary: 'Get a stop', params: idParamsSchema, response: { 200: stopSchema } },
+    },
+    ({ actorContext: { db, actor }, params }) => getStop(db, actor.company.id, params.id),
+  );
+
   api.post(
     '/stops',
     {
@@ -25,6 +43,33 @@ export function registerStopEndpoints(api: Api): void {
     ({ actorContext: { db, actor }, body }, reply) => {
       reply.code(201);
       return insertStop(db, actor.company.id, body);
+    },
+  );
+
+  api.patch(
+    '/stops/:id',
+    {
+      config: { permission: 'setup.manage' },
+      schema: {
+        summary: 'Edit a stop',
+        params: idParamsSchema,
+        body: stopInputSchema.partial(),
+        response: { 200: stopSchema },
+      },
+    },
+    ({ actorContext, params, body }) =>
+      runSetupTransaction(actorContext, (context) => editStop(context, params.id, body)),
+  );
+
+  api.delete(
+    '/stops/:id',
+    {
+      config: { permission: 'setup.manage' },
+      schema: { summary: 'Delete a stop that nothing uses', params: idParamsSchema },
+    },
+    async ({ actorContext, params }, reply) => {
+      await runSetupTransaction(actorContext, (context) => deleteStop(context, params.id));
+      return reply.code(204).send();
     },
   );
 }
