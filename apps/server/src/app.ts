@@ -63,6 +63,10 @@ export function buildApp(dependencies: Dependencies): Api {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownEndpoint);
+  // close() waits for every connection, including one that becomes idle after its last response.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   registerOpenApi(app);
   registerWebSockets(app);
   app.register(registerGuardedEndpoints);

@@ -1,7 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { CatalogTables } from './tables/catalog';
-import type { DepositTables } from './tables/deposits';
 import type { DepartureTables } from './tables/departures';
+import type { DepositTables } from './tables/deposits';
 import type { IdentityTables } from './tables/identity';
 import type { LedgerTables } from './tables/ledger';
 import type { NotificationTables } from './tables/notifications';
@@ -13,13 +13,11 @@ import type { TripTables } from './tables/trips';
 export interface Schema
   extends
     CatalogTables,
+    DepartureTables,
+    DepositTables,
     IdentityTables,
     LedgerTables,
     NotificationTables,
-    DepositTables,
-    DepartureTables,
-    IdentityTables,
-    LedgerTables,
     PaymentTables,
     TicketTables,
     TripTables {}

@@ -1,3 +1,3 @@
-export { SignedOutLayout as default } from '../../features/navigation/signed-out-layout';
+export { ScreenStack as default } from '../../features/navigation/screen-stack';
 
 export const unstable_settings = { anchor: 'sign-in' };

@@ -25,7 +25,7 @@ export function RootLayout(): ReactNode {
       value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } }}
     >
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
         <Stack.Protected guard={isSignedIn} redirectTo="(signed-out)">
           <Stack.Screen name="(signed-in)" />
         </Stack.Protected>

@@ -53,7 +53,7 @@ export function TripOfferCard({ offer, onPress }: { offer: TripOffer; onPress: (
   return (
     <Touchable onPress={onPress}>
       <Card gap="sm" style={{ paddingTop: SPACING.md }}>
-        <Row gap="md" align="flex-end" justify="flex-end" canWrap>
+        <Row gap="lg" align="flex-end" justify="flex-end" canWrap>
           <JourneyTimes departAt={offer.departAt} arriveAt={offer.arriveAt} />
           <Column align="flex-end">
             <Text variant="caption" color="secondaryText">

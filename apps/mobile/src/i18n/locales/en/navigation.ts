@@ -7,6 +7,9 @@ export const navigation = {
   goHome: 'Go to Home',
   deniedTitle: 'Not available for your role',
   deniedMessage: 'Ask your admin if you need this screen.',
+  crashTitle: 'This screen stopped working',
+  crashMessage: 'Your sales are safe on the server. Reopen the app to carry on.',
+  reopen: 'Reopen',
   notFoundTitle: 'Nothing here',
   notFoundMessage: 'This link doesn’t lead to a screen.',
 };
