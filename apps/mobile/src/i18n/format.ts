@@ -9,10 +9,13 @@ export function getDayOfMonth(date: string): number {
   return new Date(date).getUTCDate();
 }
 
+export function formatMonth(date: string): string {
+  return t('common.months', { returnObjects: true })[new Date(date).getUTCMonth()] ?? '';
+}
+
 /** "9 Jan" */
 export function formatDayAndMonth(date: string): string {
-  const month = t('common.months', { returnObjects: true })[new Date(date).getUTCMonth()] ?? '';
-  return `${getDayOfMonth(date)} ${month}`;
+  return `${getDayOfMonth(date)} ${formatMonth(date)}`;
 }
 
 /** "Sat 9 Jan" */

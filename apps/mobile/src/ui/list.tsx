@@ -13,6 +13,8 @@ interface ListProps<Item> {
   items: Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
+  /** False joins the items, as the rows of a table. */
+  hasItemGap?: boolean;
   /** Scrolls with the items. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -30,6 +32,7 @@ export function List<Item>({
   items,
   getKey,
   renderItem,
+  hasItemGap = true,
   header,
   footer,
   emptyState,
@@ -41,7 +44,7 @@ export function List<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}
-      ItemSeparatorComponent={ItemGap}
+      ItemSeparatorComponent={hasItemGap ? ItemGap : undefined}
       ListHeaderComponent={
         header ? (
           <Column gap="md" style={{ paddingBottom: SPACING.md }}>

@@ -24,6 +24,7 @@ export const balanceSchema = balanceSummarySchema.extend({
   cashOverpaymentRefundsCents: z.int(),
   cashCostsCents: z.int(),
   confirmedDepositsCents: z.int(),
+  cashInHandCents: z.int().describe('balanceCents − pendingDepositsCents'),
   pendingDeposits: z.array(z.object({ id: z.string(), amountCents: z.int(), depositDate: dateSchema })),
 });
 export type Balance = z.infer<typeof balanceSchema>;

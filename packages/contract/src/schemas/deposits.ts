@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Permission } from '../permissions';
 import {
   amountCentsSchema,
   createTextSchema,
@@ -9,6 +10,13 @@ import {
 } from './common';
 
 export const MAX_DEPOSIT_REFERENCE_LENGTH = 60;
+
+/** Any one of these shows every user's deposits. */
+export const DEPOSIT_VIEW_PERMISSIONS: Permission[] = [
+  'deposits.record',
+  'deposits.confirm',
+  'reports.viewAll',
+];
 
 const depositStatusSchema = z.enum(['recorded', 'confirmed']);
 export type DepositStatus = z.infer<typeof depositStatusSchema>;

@@ -1,7 +1,10 @@
-import type { Permission } from '@bus/contract';
+import { DEPOSIT_VIEW_PERMISSIONS, type Permission } from '@bus/contract';
 import { router } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActor } from '../../state/use-actor';
@@ -19,7 +22,11 @@ interface MenuItem {
 
 const OPERATIONS_ITEMS: MenuItem[] = [];
 
-const MONEY_ITEMS: MenuItem[] = [];
+const MONEY_ITEMS: MenuItem[] = [
+  { labelKey: 'balances.ownTitle', icon: Wallet, href: '/account' },
+  { labelKey: 'deposits.title', icon: Landmark, href: '/deposits', permissions: DEPOSIT_VIEW_PERMISSIONS },
+  { labelKey: 'balances.title', icon: HandCoins, href: '/balances', permissions: ['reports.viewAll'] },
+];
 
 const SETTINGS_ITEMS: MenuItem[] = [];
 

@@ -1,5 +1,6 @@
 import {
   createPageSchema,
+  DEPOSIT_VIEW_PERMISSIONS,
   depositChangesSchema,
   depositConfirmationSchema,
   depositInputSchema,
@@ -11,7 +12,7 @@ import { runTransaction } from '../../context';
 import type { Api } from '../../http/api';
 import { idempotencyHeadersSchema, runIdempotent } from '../../http/idempotency';
 import { confirmDeposit } from './confirm-deposit';
-import { DEPOSIT_VIEW_PERMISSIONS, getDeposit, listDeposits } from './queries';
+import { getDeposit, listDeposits } from './queries';
 import { deleteDeposit, recordDeposit, updateDeposit } from './record-deposit';
 
 export function registerDepositEndpoints(api: Api): void {

@@ -1,6 +1,7 @@
 import {
   type Actor,
   dateSchema,
+  DEPOSIT_VIEW_PERMISSIONS,
   type Deposit,
   type DepositListQuery,
   idSchema,
@@ -15,9 +16,6 @@ import type { OfficeDepositTable } from '../../db/tables/deposits';
 import { AppError, createNotFoundError } from '../../errors';
 import { formatTimestamp } from '../../values/business-time';
 import { hasPermission, requirePermission } from '../identity/actor';
-
-/** Any one of these shows every user's deposits. */
-export const DEPOSIT_VIEW_PERMISSIONS = ['deposits.record', 'deposits.confirm', 'reports.viewAll'] as const;
 
 const sortKeySchema = z.tuple([dateSchema, idSchema]);
 

@@ -36,17 +36,18 @@ function selectAccountHolders(db: Database, companyId: string) {
 }
 
 /** Uses one statement, so a deposit that is being confirmed counts as either pending or confirmed, never both. */
-export function getBalance({ db, actor }: ActorContext, userId = actor.user.id): Promise<Balance> {
+export async function getBalance({ db, actor }: ActorContext, userId = actor.user.id): Promise<Balance> {
   if (userId !== actor.user.id) requirePermission(actor, ['reports.viewAll', 'deposits.record']);
   const pendingDeposits = selectPendingDeposits(db)
     .select(['officeDeposit.id', 'amountCents', 'depositDate'])
     .orderBy('officeDeposit.id', 'desc');
-  return selectAccountHolders(db, actor.company.id)
+  const balance = await selectAccountHolders(db, actor.company.id)
     .crossJoinLateral(selectBalance(db).select(BALANCE_TERM_AGGREGATES).as('balance'))
     .selectAll('balance')
     .select(jsonArrayFrom(pendingDeposits).as('pendingDeposits'))
     .where('appUser.id', '=', userId)
     .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
+  return { ...balance, cashInHandCents: balance.balanceCents - balance.pendingDepositsCents };
 }
 
 /** Lists users by name. An archived user stays in the list until their balance is 0. */

@@ -1,10 +1,13 @@
+import { balances } from './balances';
 import { checkout } from './checkout';
 import { common } from './common';
 import { dashboard } from './dashboard';
 import { dateRange } from './date-range';
+import { deposits } from './deposits';
 import { errors } from './errors';
 import { navigation } from './navigation';
 import { pendingRequests } from './pending-requests';
+import { reports } from './reports';
 import { scanner } from './scanner';
 import { seatMap } from './seat-map';
 import { session } from './session';
@@ -13,13 +16,16 @@ import { tickets } from './tickets';
 import { tripSearch } from './trip-search';
 
 export const en = {
+  balances,
   checkout,
   common,
   dashboard,
   dateRange,
+  deposits,
   errors,
   navigation,
   pendingRequests,
+  reports,
   scanner,
   seatMap,
   session,

@@ -1,0 +1,4 @@
+import { NewDepositScreen } from '../../../features/deposits/deposit-form-screen';
+import { guardScreen } from '../../../features/navigation/guard-screen';
+
+export default guardScreen('deposits.record', NewDepositScreen);

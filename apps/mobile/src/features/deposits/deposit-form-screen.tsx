@@ -1,0 +1,97 @@
+import { type Deposit, formatAmount } from '@bus/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useFormik } from 'formik';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useActor, useMoneyFormatter } from '../../state/use-actor';
+import { useToday } from '../../state/use-server-time';
+import { Button } from '../../ui/button';
+import { Form } from '../../ui/form/form';
+import { useDiscardGuard } from '../../ui/form/use-discard-guard';
+import { goBack } from '../../ui/navigation';
+import { ErrorNotice, Notice } from '../../ui/notice';
+import { Screen, ScreenContent } from '../../ui/screen';
+import { showSuccessToast } from '../../ui/toast';
+import { DepositFallbackScreen } from './deposit-fallback-screen';
+import { DepositFields } from './deposit-fields';
+import {
+  convertToDepositInput,
+  type DepositValues,
+  readAmountCents,
+  validateDeposit,
+} from './deposit-values';
+import { useGetDepositQuery, useRecordDepositMutation, useUpdateDepositMutation } from './deposits-api';
+
+interface DepositFormProps {
+  initialValues: DepositValues;
+  /** The deposit to edit. Without it, the form records a new one. */
+  deposit?: Deposit;
+}
+
+function DepositForm({ initialValues, deposit }: DepositFormProps): ReactNode {
+  const { t } = useTranslation();
+  const formatMoney = useMoneyFormatter();
+  const [recordDeposit, recording] = useRecordDepositMutation();
+  const [updateDeposit, update] = useUpdateDepositMutation();
+  const formik = useFormik({ initialValues, validate: validateDeposit, onSubmit: submitDeposit });
+  const { discardSheet, allowLeaving } = useDiscardGuard(formik.dirty);
+
+  async function submitDeposit(values: DepositValues): Promise<void> {
+    const input = convertToDepositInput(values);
+    const { error } = await (deposit
+      ? updateDeposit({ ...input, depositId: deposit.id })
+      : recordDeposit(input));
+    if (error !== undefined) return;
+    showSuccessToast(t(deposit ? 'deposits.saved' : 'deposits.recorded'));
+    allowLeaving();
+    goBack();
+  }
+
+  function getSubmitLabel(): string {
+    if (deposit) return t('common.save');
+    const amountCents = readAmountCents(formik.values.amount);
+    return amountCents === 0
+      ? t('deposits.record')
+      : t('deposits.recordAmount', { amount: formatMoney(amountCents) });
+  }
+
+  return (
+    <Screen
+      title={t(deposit ? 'deposits.edit' : 'deposits.record')}
+      footer={
+        <>
+          <ErrorNotice error={recording.error ?? update.error} />
+          <Button label={getSubmitLabel()} isLoading={formik.isSubmitting} onPress={formik.submitForm} />
+        </>
+      }
+    >
+      <ScreenContent>
+        {deposit?.allowedActions.includes('confirm') && <Notice message={t('deposits.editorNotice')} />}
+        <Form formik={formik}>
+          <DepositFields />
+        </Form>
+      </ScreenContent>
+      {discardSheet}
+    </Screen>
+  );
+}
+
+export function NewDepositScreen(): ReactNode {
+  const today = useToday();
+  const { userId = '', userName = '' } = useLocalSearchParams<{ userId?: string; userName?: string }>();
+  return <DepositForm initialValues={{ userId, userName, amount: '', depositDate: today, reference: '' }} />;
+}
+
+export function EditDepositScreen(): ReactNode {
+  const { currency } = useActor().company;
+  const { depositId } = useLocalSearchParams<{ depositId: string }>();
+  const query = useGetDepositQuery(depositId);
+  const deposit = query.currentData;
+  if (deposit === undefined) return <DepositFallbackScreen query={query} />;
+
+  const { userId, userName, depositDate, reference } = deposit;
+  const amount = formatAmount(deposit.amountCents, currency);
+  return (
+    <DepositForm deposit={deposit} initialValues={{ userId, userName, amount, depositDate, reference }} />
+  );
+}
