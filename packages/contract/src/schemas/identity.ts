@@ -5,7 +5,7 @@ import { amountCentsSchema, createTextSchema, idSchema, nameSchema } from './com
 export const MAX_COMMISSION_RATE = 0.2;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
-export const MAX_TICKET_FOOTER_LENGTH = 200;
+const MAX_TICKET_FOOTER_LENGTH = 200;
 
 export const companyCodeSchema = createTextSchema(1, 32).toUpperCase();
 export const usernameSchema = createTextSchema(1, 60).toLowerCase();

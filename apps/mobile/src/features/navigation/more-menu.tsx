@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
@@ -28,7 +29,9 @@ const MONEY_ITEMS: MenuItem[] = [
   { labelKey: 'balances.title', icon: HandCoins, href: '/balances', permissions: ['reports.viewAll'] },
 ];
 
-const SETTINGS_ITEMS: MenuItem[] = [];
+const SETTINGS_ITEMS: MenuItem[] = [
+  { labelKey: 'accounts.passwords.change', icon: KeyRound, href: '/change-password' },
+];
 
 function MenuSection({ items }: { items: MenuItem[] }): ReactNode {
   const { t } = useTranslation();

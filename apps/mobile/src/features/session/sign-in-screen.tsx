@@ -1,7 +1,6 @@
 import { type SignInInput, signInInputSchema } from '@bus/contract';
+import { router } from 'expo-router';
 import { useFormik } from 'formik';
-import Building2 from 'lucide-react-native/icons/building-2';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -12,11 +11,11 @@ import { selectSignOutReason, sessionStarted } from '../../state/session-slice';
 import { Button } from '../../ui/button';
 import { Form } from '../../ui/form/form';
 import { FormPasswordField } from '../../ui/form/form-password-field';
-import { FormTextField } from '../../ui/form/form-text-field';
 import { validateWithSchema } from '../../ui/form/validation';
 import { Column } from '../../ui/layout';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { SPACING } from '../../ui/theme';
+import { AccountFields } from './account-fields';
 import { useSignInMutation } from './session-api';
 import { SignInRetryNotice } from './sign-in-retry-notice';
 import { SignedOutScreen } from './signed-out-screen';
@@ -39,7 +38,7 @@ export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { keyValueStore } = useServices();
-  const [signIn, { error, requestId }] = useSignInMutation();
+  const [signIn, { error, requestId, reset: clearSignInError }] = useSignInMutation();
 
   const formik = useFormik<SignInInput>({
     initialValues: { companyCode: '', username: '', password: '' },
@@ -60,25 +59,18 @@ export function SignInScreen(): ReactNode {
     });
   }, [keyValueStore, setFieldValue]);
 
+  function openPasswordReset(): void {
+    const { companyCode, username } = formik.values;
+    clearSignInError();
+    formik.resetForm({ values: { companyCode, username, password: '' } });
+    router.push({ pathname: '/reset-password', params: { companyCode, username } });
+  }
+
   return (
     <SignedOutScreen title={t('session.signIn')}>
       <SignInNotice key={requestId} error={error} onRetry={formik.submitForm} />
       <Form formik={formik}>
-        <FormTextField
-          name="companyCode"
-          nextName="username"
-          label={t('session.companyCode')}
-          icon={Building2}
-          autoCapitalize="characters"
-        />
-        <FormTextField
-          name="username"
-          nextName="password"
-          label={t('session.username')}
-          icon={UserRound}
-          autoCapitalize="none"
-          autoComplete="username"
-        />
+        <AccountFields nextName="password" />
         <FormPasswordField
           name="password"
           label={t('session.password')}
@@ -87,8 +79,9 @@ export function SignInScreen(): ReactNode {
           onSubmitEditing={() => void formik.submitForm()}
         />
       </Form>
-      <Column style={{ marginTop: SPACING.sm }}>
+      <Column gap="xs" style={{ marginTop: SPACING.sm }}>
         <Button label={t('session.signIn')} isLoading={formik.isSubmitting} onPress={formik.submitForm} />
+        <Button variant="plain" label={t('accounts.passwords.forgot')} onPress={openPasswordReset} />
       </Column>
     </SignedOutScreen>
   );

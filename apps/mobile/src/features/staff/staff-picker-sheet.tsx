@@ -1,13 +1,9 @@
 import type { StaffMember } from '@bus/contract';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../ui/empty-state';
-import { PagedList } from '../../ui/list';
 import { OptionRow } from '../../ui/list-row';
-import { SearchField } from '../../ui/search-field';
-import { Sheet } from '../../ui/sheet';
-import { useDebouncedValue } from '../../ui/use-debounced-value';
+import { PickerSheet } from '../../ui/picker-sheet';
+import { useSearch } from '../../ui/use-search';
 import { useListStaffInfiniteQuery } from './staff-api';
 
 interface StaffPickerSheetProps {
@@ -19,50 +15,33 @@ interface StaffPickerSheetProps {
   onClose: () => void;
 }
 
-export function StaffPickerSheet({
-  title,
-  selectedId,
-  clearOption,
-  onSelect,
-  onClose,
-}: StaffPickerSheetProps): ReactNode {
+export function StaffPickerSheet({ clearOption, ...props }: StaffPickerSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const query = useListStaffInfiniteQuery({ query: useDebouncedValue(searchText) });
+  const search = useSearch();
+  const query = useListStaffInfiniteQuery({ query: search.query });
   return (
-    <Sheet title={title} onClose={onClose} isFullHeight>
-      <PagedList
-        query={query}
-        header={
-          <>
-            <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
-            {clearOption && searchText === '' && (
-              <OptionRow
-                title={clearOption.label}
-                isSelected={selectedId === undefined}
-                onPress={() => {
-                  clearOption.onSelect();
-                  onClose();
-                }}
-              />
-            )}
-          </>
-        }
-        emptyState={
-          <EmptyState icon={SearchX} title={t('common.noMatches')} message={t('common.noMatchesHelp')} />
-        }
-        renderItem={(member) => (
+    <PickerSheet
+      {...props}
+      query={query}
+      search={search}
+      searchLabel={t('common.search')}
+      describeItem={(member) => ({
+        title: member.name,
+        subtitle: member.counterName ?? t('session.noCounter'),
+      })}
+      header={
+        clearOption &&
+        search.text === '' && (
           <OptionRow
-            title={member.name}
-            subtitle={member.counterName ?? t('session.noCounter')}
-            isSelected={member.id === selectedId}
+            title={clearOption.label}
+            isSelected={props.selectedId === undefined}
             onPress={() => {
-              onSelect(member);
-              onClose();
+              props.onClose();
+              clearOption.onSelect();
             }}
           />
-        )}
-      />
-    </Sheet>
+        )
+      }
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { balances } from './balances';
+import { accounts } from './accounts';
 import { checkout } from './checkout';
 import { common } from './common';
 import { dashboard } from './dashboard';
@@ -17,6 +18,7 @@ import { tripSearch } from './trip-search';
 
 export const en = {
   balances,
+  accounts,
   checkout,
   common,
   dashboard,

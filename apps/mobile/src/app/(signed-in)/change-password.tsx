@@ -1,0 +1,1 @@
+export { ChangePasswordScreen as default } from '../../features/passwords/change-password-screen';

@@ -1,0 +1,4 @@
+import { guardScreen } from '../../../../features/navigation/guard-screen';
+import { EditRoleScreen } from '../../../../features/setup/roles/role-screens';
+
+export default guardScreen('users.manage', EditRoleScreen);
