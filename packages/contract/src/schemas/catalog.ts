@@ -47,6 +47,11 @@ export const routeInputSchema = z.object({
 });
 export type RouteInput = z.infer<typeof routeInputSchema>;
 
+export const newRouteInputSchema = routeInputSchema.extend({
+  reverseFaresOfRouteId: idSchema.optional().describe("Copies that route's fares in the opposite direction."),
+});
+export type NewRouteInput = z.infer<typeof newRouteInputSchema>;
+
 export const routeSchema = z.object({
   id: z.string(),
   name: z.string(),

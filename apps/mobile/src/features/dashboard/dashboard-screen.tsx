@@ -17,6 +17,7 @@ import { StatusBanner } from '../../ui/status-banner';
 import { Text } from '../../ui/text';
 import { CONTENT_WIDTH_STYLE, createStyles, SPACING, type Tone } from '../../ui/theme';
 import { useRefreshControl } from '../../ui/use-refresh-control';
+import { UnfinishedSetup } from '../setup/home/setup-checklist';
 import { ActiveHolds } from './active-holds';
 import { useGetDashboardQuery } from './dashboard-api';
 import { DashboardHeader } from './dashboard-header';
@@ -102,6 +103,7 @@ export function DashboardScreen(): ReactNode {
         </View>
         <Column gap="md" style={[styles.column, styles.content]}>
           <Shortcuts />
+          <UnfinishedSetup />
           <QueryView query={query}>{(dashboard) => <DashboardDetails dashboard={dashboard} />}</QueryView>
         </Column>
       </ScrollView>

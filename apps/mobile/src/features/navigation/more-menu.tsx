@@ -5,6 +5,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Settings2 from 'lucide-react-native/icons/settings-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +32,7 @@ const MONEY_ITEMS: MenuItem[] = [
 
 const SETTINGS_ITEMS: MenuItem[] = [
   { labelKey: 'accounts.passwords.change', icon: KeyRound, href: '/change-password' },
+  { labelKey: 'setup.title', icon: Settings2, href: '/setup', permissions: ['setup.manage', 'users.manage'] },
 ];
 
 function MenuSection({ items }: { items: MenuItem[] }): ReactNode {

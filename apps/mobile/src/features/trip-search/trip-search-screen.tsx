@@ -20,6 +20,7 @@ import { Screen, ScreenContent } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { showWarningToast } from '../../ui/toast';
 import { openSeatMap } from '../seat-map/open-seat-map';
+import { CounterNotice } from '../setup/home/counter-notice';
 import { NoRoutesState } from './no-routes-state';
 import { type StopRole, StopsCard } from './stops-card';
 import { TripOfferCard } from './trip-offer-card';
@@ -85,6 +86,7 @@ function TripSearch({ recentDestinations }: { recentDestinations: StopReference[
       onRefresh={runSearch}
       header={
         <>
+          <CounterNotice />
           <StopsCard
             recentDestinations={recentDestinations}
             openPicker={openPicker}

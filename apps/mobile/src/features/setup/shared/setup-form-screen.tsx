@@ -53,14 +53,10 @@ function DeleteSheet({ deletion, onDeleted, onClose }: DeleteSheetProps): ReactN
   );
 }
 
-function findDuplicateField(error: unknown): string | undefined {
-  const { code, details } = convertToApiError(error);
-  return code === 'DUPLICATE_RECORD' ? details?.fields?.[0]?.field : undefined;
-}
-
 interface SetupFormScreenProps<Values, Result> {
   title: string;
   subtitle?: string;
+  renderHeaderAccessory?: (values: Values) => ReactNode;
   initialValues: Values;
   validate: (values: Values) => FormikErrors<Values>;
   /** Rejects if the server refuses, as a mutation's `unwrap()` does. */
@@ -69,6 +65,8 @@ interface SetupFormScreenProps<Values, Result> {
   onSaved?: (result: Result) => void;
   /** By field name, what to show under a field that the server reports as DUPLICATE_RECORD. */
   duplicateMessages?: Record<string, string>;
+  /** The same for VALIDATION_FAILED, where only the server can apply a rule. */
+  invalidMessages?: Record<string, string>;
   deletion?: Deletion;
   children: (formik: FormikProps<Values>) => ReactNode;
 }
@@ -77,11 +75,13 @@ interface SetupFormScreenProps<Values, Result> {
 export function SetupFormScreen<Values extends FormikValues, Result>({
   title,
   subtitle,
+  renderHeaderAccessory,
   initialValues,
   validate,
   onSave,
   onSaved = goBack,
   duplicateMessages = {},
+  invalidMessages = {},
   deletion,
   children,
 }: SetupFormScreenProps<Values, Result>): ReactNode {
@@ -104,10 +104,11 @@ export function SetupFormScreen<Values extends FormikValues, Result>({
   }
 
   function handleSaveError(error: unknown): void {
-    const field = findDuplicateField(error);
-    if (field !== undefined && field in duplicateMessages)
-      formik.setFieldError(field, duplicateMessages[field]);
-    else setSaveError(error);
+    const { code, details } = convertToApiError(error);
+    const field = details?.fields?.[0]?.field ?? '';
+    const message = code === 'DUPLICATE_RECORD' ? duplicateMessages[field] : invalidMessages[field];
+    if (message === undefined) setSaveError(error);
+    else formik.setFieldError(field, message);
   }
 
   function handleDeleted(): void {
@@ -121,6 +122,7 @@ export function SetupFormScreen<Values extends FormikValues, Result>({
     <Screen
       title={title}
       subtitle={subtitle}
+      headerAccessory={renderHeaderAccessory?.(formik.values)}
       footer={
         <>
           {recordInUse === undefined && <ErrorNotice error={saveError} />}

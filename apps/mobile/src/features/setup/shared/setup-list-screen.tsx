@@ -6,6 +6,7 @@ import { SearchableList, type SearchableListProps } from '../../../ui/searchable
 
 interface SetupListScreenProps<Item extends { id: string }> extends SearchableListProps<Item> {
   title: string;
+  subtitle?: string;
   addLabel: string;
   onAdd: () => void;
 }
@@ -13,12 +14,17 @@ interface SetupListScreenProps<Item extends { id: string }> extends SearchableLi
 /** A searchable, paged list of setup records, with the button that adds one pinned at the bottom. */
 export function SetupListScreen<Item extends { id: string }>({
   title,
+  subtitle,
   addLabel,
   onAdd,
   ...listProps
 }: SetupListScreenProps<Item>): ReactNode {
   return (
-    <Screen title={title} footer={<Button icon={Plus} label={addLabel} onPress={onAdd} />}>
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      footer={<Button icon={Plus} label={addLabel} onPress={onAdd} />}
+    >
       <SearchableList {...listProps} />
     </Screen>
   );

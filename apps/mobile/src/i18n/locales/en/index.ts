@@ -7,6 +7,7 @@ import { dateRange } from './date-range';
 import { deposits } from './deposits';
 import { errors } from './errors';
 import { navigation } from './navigation';
+import { network } from './network';
 import { pendingRequests } from './pending-requests';
 import { reports } from './reports';
 import { scanner } from './scanner';
@@ -26,6 +27,7 @@ export const en = {
   deposits,
   errors,
   navigation,
+  network,
   pendingRequests,
   reports,
   scanner,

@@ -1,6 +1,7 @@
 import {
   createPageSchema,
   idParamsSchema,
+  newRouteInputSchema,
   routeInputSchema,
   routeSchema,
   searchPageQuerySchema,
@@ -39,7 +40,7 @@ export function registerRouteEndpoints(api: Api): void {
     '/routes',
     {
       config: { permission: 'setup.manage' },
-      schema: { summary: 'Create a route', body: routeInputSchema, response: { 201: routeSchema } },
+      schema: { summary: 'Create a route', body: newRouteInputSchema, response: { 201: routeSchema } },
     },
     ({ actorContext, body }, reply) => {
       reply.code(201);

@@ -155,3 +155,18 @@ test('a past ticket keeps the name of its deleted route', async () => {
 
   expect(await getTicket(company.agent, ticket)).toMatchObject({ routeName: 'Dhaka – Chattogram' });
 });
+
+test('a return route copies the reversed fares between its own stops', async () => {
+  const company = await createTestCompany({ fareCents: 50_000 });
+  const [dhaka, , chattogram] = company.stops;
+  const input = { name: 'Return', stops: buildRouteStops([chattogram, dhaka]) };
+
+  const { body: route } = await company.admin.post('/v1/routes', {
+    ...input,
+    reverseFaresOfRouteId: company.route.id,
+  });
+
+  expect(await listItems(company, '/v1/fares', { routeId: route.id })).toMatchObject([
+    { fromStopId: chattogram.id, toStopId: dhaka.id, amountCents: 50_000 },
+  ]);
+});

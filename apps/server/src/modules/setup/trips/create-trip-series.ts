@@ -6,7 +6,7 @@ import { getCoachLayout } from '../../catalog/coach-layouts';
 import { getRoute } from '../../catalog/routes';
 import { insertTrips } from '../../trips/schedule';
 import { selectTrips } from '../trip-usage';
-import { resolveBusinessTime } from './resolve-business-time';
+import { resolveDepartureTime } from './resolve-departure-time';
 
 /** Prevents a repeated request, such as a retry after a lost response, from putting each seat on sale twice. */
 async function assertNoDuplicateTrip(
@@ -33,7 +33,7 @@ export async function createTripSeries(
   context: ActorTransactionContext,
   input: TripSeriesInput,
 ): Promise<TripSeries> {
-  const { db, actor, clock } = context;
+  const { db, actor } = context;
   const route = await getRoute(db, actor.company.id, input.routeId);
   const layout = await getCoachLayout(db, actor.company.id, input.layoutId);
 
@@ -42,10 +42,7 @@ export async function createTripSeries(
   if (firstDate === undefined || dates.length > MAX_SERIES_TRIP_COUNT) {
     throw createValidationError('toDate', `must give a series of 1 to ${MAX_SERIES_TRIP_COUNT} trips`);
   }
-  const departureTimes = dates.map((date) => resolveBusinessTime(date, input.time, actor.company.timezone));
-  if (departureTimes.some((departAt) => departAt < clock.now())) {
-    throw createValidationError('time', `${firstDate} ${input.time} must not be in the past`);
-  }
+  const departureTimes = dates.map((date) => resolveDepartureTime(context, date, input.time));
   await assertNoDuplicateTrip(context, input, departureTimes);
 
   const seriesId = createId();

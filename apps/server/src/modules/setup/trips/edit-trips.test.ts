@@ -118,3 +118,12 @@ test('a departed trip cannot be edited', async () => {
 
   expect(response.body.code).toBe('TRIP_DEPARTED');
 });
+
+test('a time that has passed is invalid', async () => {
+  const company = await createTestCompany();
+  const trip = await createTrip(company, { hoursUntilDeparture: 1 });
+
+  const response = await company.admin.patch(`/v1/trips/${trip.id}`, { time: '06:00' });
+
+  expect(response.body.details.fields).toMatchObject([{ field: 'time' }]);
+});

@@ -18,30 +18,34 @@ import { replaceTripStops, updateTrip } from '../../trips/schedule';
 import { assertNotInUse } from '../record-in-use';
 import { canReplaceStops, hasOccupiedSeatOutside, listBlockingTrips, selectTripsById } from '../trip-usage';
 import { type EditableTrip, lockTripsInScope } from './lock-trips-in-scope';
-import { resolveBusinessTime } from './resolve-business-time';
+import { resolveDepartureTime } from './resolve-departure-time';
 
 function calculateDepartAt(
+  context: ActorTransactionContext,
   trip: EditableTrip,
   { departAt, date, time }: TripChanges,
-  timezone: string,
 ): Date {
   if (departAt !== undefined) return new Date(departAt);
   if (date === undefined && time === undefined) return trip.departAt;
-  const timestamp = formatTimestamp(trip.departAt, timezone);
-  return resolveBusinessTime(
+  const timestamp = formatTimestamp(trip.departAt, context.actor.company.timezone);
+  return resolveDepartureTime(
+    context,
     date ?? getTimestampDate(timestamp),
     time ?? getTimestampTime(timestamp),
-    timezone,
   );
 }
 
-function applyChanges(trip: EditableTrip, changes: TripChanges, timezone: string): EditableTrip {
+function applyChanges(
+  context: ActorTransactionContext,
+  trip: EditableTrip,
+  changes: TripChanges,
+): EditableTrip {
   return {
     id: trip.id,
     routeId: changes.routeId ?? trip.routeId,
     layoutId: changes.layoutId ?? trip.layoutId,
     coachNumber: changes.coachNumber ?? trip.coachNumber,
-    departAt: calculateDepartAt(trip, changes, timezone),
+    departAt: calculateDepartAt(context, trip, changes),
   };
 }
 
@@ -93,7 +97,7 @@ export async function editTrips(
 
   const edits = oldTrips.map((oldTrip) => ({
     oldTrip,
-    trip: applyChanges(oldTrip, changes, actor.company.timezone),
+    trip: applyChanges(context, oldTrip, changes),
   }));
   const movedTrips = edits
     .filter(({ oldTrip, trip }) => hasNewSchedule(oldTrip, trip))

@@ -1,0 +1,4 @@
+import { guardScreen } from '../../../features/navigation/guard-screen';
+import { FaresScreen } from '../../../features/setup/fares/fares-screen';
+
+export default guardScreen('setup.manage', FaresScreen);

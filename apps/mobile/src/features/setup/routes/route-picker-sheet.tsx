@@ -1,0 +1,38 @@
+import type { Route } from '@bus/contract';
+import RouteIcon from 'lucide-react-native/icons/route';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../ui/empty-state';
+import { PickerSheet } from '../../../ui/picker-sheet';
+import { useSearch } from '../../../ui/use-search';
+import { formatRouteSummary } from './route-stops';
+import { useListRoutesInfiniteQuery } from './routes-api';
+
+interface RoutePickerSheetProps {
+  selectedId?: string;
+  onSelect: (route: Route) => unknown;
+  onClose: () => void;
+}
+
+export function RoutePickerSheet(props: RoutePickerSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const search = useSearch();
+  const query = useListRoutesInfiniteQuery(search.query);
+  return (
+    <PickerSheet
+      {...props}
+      title={t('network.trips.route')}
+      searchLabel={t('network.routes.search')}
+      search={search}
+      query={query}
+      describeItem={(route) => ({ title: route.name, subtitle: formatRouteSummary(route.stops) })}
+      emptyState={
+        <EmptyState
+          icon={RouteIcon}
+          title={t('network.routes.emptyTitle')}
+          message={t('network.addInSetup')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import type { Stop, StopInput } from '@bus/contract';
+import { api } from '../../../api/api';
+
+export const { useGetStopQuery, useCreateStopMutation, useEditStopMutation, useDeleteStopMutation } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      getStop: build.query<Stop, string>({
+        query: (id) => ({ path: `v1/stops/${id}` }),
+        providesTags: ['Setup'],
+      }),
+      createStop: build.mutation<Stop, StopInput>({
+        query: (body) => ({ method: 'post', path: 'v1/stops', body }),
+        invalidatesTags: ['Setup'],
+      }),
+      editStop: build.mutation<Stop, StopInput & { id: string }>({
+        query: ({ id, ...body }) => ({ method: 'patch', path: `v1/stops/${id}`, body }),
+        invalidatesTags: ['Setup', 'Trips'],
+      }),
+      deleteStop: build.mutation<null, string>({
+        query: (id) => ({ method: 'delete', path: `v1/stops/${id}` }),
+        invalidatesTags: ['Setup'],
+      }),
+    }),
+  });

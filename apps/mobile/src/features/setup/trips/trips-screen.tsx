@@ -1,0 +1,86 @@
+import { getTimestampTime, type ScheduledTrip, type TripStatus } from '@bus/contract';
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import BusFront from 'lucide-react-native/icons/bus-front';
+import Check from 'lucide-react-native/icons/check';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatCoach, formatDate } from '../../../i18n/format';
+import { Badge } from '../../../ui/badge';
+import { DateStrip } from '../../../ui/date-strip';
+import { EmptyState } from '../../../ui/empty-state';
+import { Icon } from '../../../ui/icon';
+import { ListRow } from '../../../ui/list-row';
+import { Text } from '../../../ui/text';
+import type { Tone } from '../../../ui/theme';
+import { useSearch } from '../../../ui/use-search';
+import { SetupListScreen } from '../shared/setup-list-screen';
+import { useListScheduledTripsInfiniteQuery } from './trips-api';
+import { useDateParam } from './use-date-param';
+
+const STATUS_STYLES: Record<Exclude<TripStatus, 'scheduled'>, { tone: Tone; icon: LucideIcon }> = {
+  boarding: { tone: 'success', icon: DoorOpen },
+  departed: { tone: 'neutral', icon: Check },
+  cancelled: { tone: 'danger', icon: Ban },
+};
+
+function TripRow({ trip }: { trip: ScheduledTrip }): ReactNode {
+  const { t } = useTranslation();
+
+  function renderTrailing(): ReactNode {
+    if (trip.status !== 'scheduled') {
+      return <Badge {...STATUS_STYLES[trip.status]} label={t(`network.trips.statuses.${trip.status}`)} />;
+    }
+    if (trip.laterTripCount === 0) return undefined;
+    return (
+      <View role="img" aria-label={t('network.trips.repeats')}>
+        <Icon icon={Repeat} color="secondaryText" size={18} />
+      </View>
+    );
+  }
+
+  return (
+    <ListRow
+      leading={
+        <Text variant="bodyStrong" isNumeric>
+          {getTimestampTime(trip.departAt)}
+        </Text>
+      }
+      title={trip.routeName}
+      subtitle={formatCoach(trip)}
+      trailing={renderTrailing()}
+      onPress={() => router.push(`/setup/trips/${trip.id}`)}
+    />
+  );
+}
+
+export function TripsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const date = useDateParam();
+  const search = useSearch();
+  const query = useListScheduledTripsInfiniteQuery({ date, query: search.query });
+  return (
+    <SetupListScreen
+      title={t('network.trips.title')}
+      subtitle={formatDate(date)}
+      searchLabel={t('network.trips.search')}
+      search={search}
+      query={query}
+      addLabel={t('network.trips.add')}
+      onAdd={() => router.push(`/setup/trips/new?date=${date}`)}
+      header={<DateStrip date={date} onChange={(newDate) => router.setParams({ date: newDate })} />}
+      emptyState={
+        <EmptyState
+          icon={BusFront}
+          title={t('network.trips.emptyTitle')}
+          message={t('network.trips.emptyMessage')}
+        />
+      }
+      renderItem={(trip) => <TripRow trip={trip} />}
+    />
+  );
+}
