@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { normalizePhone, normalizeText } from '../input/normalization';
 import { createTextSchema, dateSchema, pageQuerySchema, timestampSchema } from './common';
 import { paymentMethodSchema, paymentSchema } from './payments';
 import { tripStatusSchema } from './trips';
@@ -123,6 +124,7 @@ export const ticketSchema = z.object({
   arriveAt: timestampSchema.describe('Expected time at the dropping stop.'),
   delayMinutes: z.int(),
   seatNumbers: z.array(z.string()).describe('Excludes the seats of an earlier partial cancellation.'),
+  cancellableSeatNumbers: z.array(z.string()),
   seatFareCents: z.int(),
   totalFareCents: z.int().describe('Fixed at the sale: a refund does not reduce it.'),
   expiresAt: timestampSchema.nullable(),
@@ -159,6 +161,20 @@ export const ticketSearchQuerySchema = pageQuerySchema
     message: 'must not precede fromDate',
   });
 export type TicketSearchQuery = z.infer<typeof ticketSearchQuerySchema>;
+
+// Must match the generated column passenger.phone_suffix.
+const PHONE_SUFFIX_LENGTH = 10;
+
+export function getPhoneSuffix(phone: string): string {
+  return phone.replace('+', '').slice(-PHONE_SUFFIX_LENGTH);
+}
+
+/** Digits match phones, with or without a country code. Any other text matches names. */
+export function parsePassengerQuery(query: string): { field: 'name' | 'phone'; text: string } {
+  const phone = normalizePhone(query);
+  if (/^\+?\d{3,}$/.test(phone)) return { field: 'phone', text: getPhoneSuffix(phone) };
+  return { field: 'name', text: normalizeText(query) };
+}
 
 export const ticketSummarySchema = ticketSchema
   .pick({

@@ -1,30 +1,32 @@
 import { getTimestampTime, type Ticket } from '@bus/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useFormik } from 'formik';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/services';
 import { useMoneyFormatter } from '../../state/use-actor';
 import { useHasPassed } from '../../state/use-server-time';
 import { Button } from '../../ui/button';
-import { CountdownBadge } from '../../ui/countdown-badge';
 import { Form } from '../../ui/form/form';
 import { useDiscardGuard } from '../../ui/form/use-discard-guard';
-import { ErrorNotice } from '../../ui/notice';
-import { QueryFallback } from '../../ui/query-view';
+import { AmountRow } from '../../ui/list-row';
+import { ErrorNotice, Notice } from '../../ui/notice';
 import { Screen, ScreenContent } from '../../ui/screen';
-import { useGetTicketQuery } from '../tickets/tickets-api';
+import { hasPendingCharge, PendingChargeNotice } from '../tickets/pending-charge-notice';
+import { TicketLoader } from '../tickets/ticket-loader';
+import { CheckoutActions, type CheckoutIntent } from './checkout-actions';
 import {
-  calculateChangeCents,
   type CheckoutValues,
   createCheckoutValues,
   parsePassengers,
-  validateCheckout,
+  validatePassengers,
 } from './checkout-values';
 import { HoldAgainAction } from './hold-again-action';
+import { HoldCountdown } from './hold-countdown';
 import { PassengerCard } from './passenger-card';
 import { PaymentCard } from './payment-card';
-import { useSellTicketMutation } from './sales-api';
+import { buildPaymentInput, calculateChangeCents, validatePayment } from './payment-values';
+import { useBookTicketMutation, useSellTicketMutation } from './sales-api';
 import { useReleaseOnLeave } from './use-release-on-leave';
 
 interface CheckoutFormProps {
@@ -38,47 +40,67 @@ function CheckoutForm({ ticket, shouldReleaseOnLeave, onTicketReplaced }: Checko
   const { haptics } = useServices();
   const formatMoney = useMoneyFormatter();
   const [sellTicket, sale] = useSellTicketMutation();
+  const [bookTicket, booking] = useBookTicketMutation();
+  const { id: ticketId, totalFareCents } = ticket;
+  const isUnpaid = ticket.status === 'held' || ticket.status === 'booked';
   const hasExpired = useHasPassed(ticket.expiresAt) || ticket.status === 'cancelled';
+  // A ref, because Formik validates and submits before the next render.
+  const intent = useRef<CheckoutIntent>('sell');
+
   const formik = useFormik<CheckoutValues>({
     initialValues: createCheckoutValues(ticket),
-    validate: (values) => validateCheckout(values, ticket.totalFareCents),
-    onSubmit: submitSale,
+    validate: (values) => ({
+      ...validatePassengers(values),
+      ...(intent.current === 'sell' && validatePayment(values, ticket, totalFareCents)),
+    }),
+    onSubmit: submitCheckout,
   });
   const { discardSheet, allowLeaving } = useDiscardGuard(formik.dirty && ticket.status !== 'sold');
-  useReleaseOnLeave(ticket, shouldReleaseOnLeave);
+  const { keepHold } = useReleaseOnLeave(ticket, shouldReleaseOnLeave);
 
-  async function submitSale(values: CheckoutValues): Promise<void> {
-    const { error } = await sellTicket({
-      ticketId: ticket.id,
-      passengers: parsePassengers(values),
-      payment: { method: 'cash' },
-    });
-    if (error !== undefined) return haptics.signalError();
-    haptics.signalSuccess();
+  async function submitCheckout(values: CheckoutValues): Promise<void> {
+    const passengers = parsePassengers(values);
+    const { data: result } =
+      intent.current === 'book'
+        ? await bookTicket({ ticketId, passengers })
+        : await sellTicket({ ticketId, passengers, payment: buildPaymentInput(values, ticket) });
+    if (result === undefined) return haptics.signalError();
+
+    keepHold();
     allowLeaving();
-    router.replace(
-      `/tickets/${ticket.id}?changeCents=${calculateChangeCents(values, ticket.totalFareCents)}`,
-    );
+    if (hasPendingCharge(result)) return router.replace(`/tickets/${ticketId}/qr-payment`);
+    haptics.signalSuccess();
+    router.replace(`/tickets/${ticketId}?changeCents=${calculateChangeCents(values, totalFareCents)}`);
+  }
+
+  async function submitIntent(newIntent: CheckoutIntent): Promise<void> {
+    if (formik.isSubmitting) return;
+    intent.current = newIntent;
+    await formik.submitForm();
   }
 
   function renderFooter(): ReactNode {
-    if (!formik.isSubmitting && ticket.status === 'sold') {
-      return (
-        <Button
-          label={t('pendingRequests.openTicket')}
-          onPress={() => router.replace(`/tickets/${ticket.id}`)}
-        />
-      );
-    }
     if (!formik.isSubmitting && hasExpired)
       return <HoldAgainAction expiredTicket={ticket} onHeld={onTicketReplaced} />;
+    if (!formik.isSubmitting && !isUnpaid) {
+      return (
+        <>
+          {sale.isError && <Notice message={t('checkout.noLongerUnpaid')} />}
+          <Button
+            label={t('pendingRequests.openTicket')}
+            onPress={() => router.replace(`/tickets/${ticketId}`)}
+          />
+        </>
+      );
+    }
+    const request = intent.current === 'book' ? booking : sale;
     return (
       <>
-        {sale.originalArgs?.ticketId === ticket.id && <ErrorNotice error={sale.error} />}
-        <Button
-          label={t('checkout.sell', { total: formatMoney(ticket.totalFareCents) })}
-          isLoading={formik.isSubmitting}
-          onPress={formik.submitForm}
+        {request.originalArgs?.ticketId === ticketId && <ErrorNotice error={request.error} />}
+        <CheckoutActions
+          ticket={ticket}
+          activeIntent={formik.isSubmitting ? intent.current : null}
+          onSubmit={submitIntent}
         />
       </>
     );
@@ -88,22 +110,24 @@ function CheckoutForm({ ticket, shouldReleaseOnLeave, onTicketReplaced }: Checko
     <Screen
       title={t('checkout.title')}
       subtitle={`${getTimestampTime(ticket.departAt)} · ${ticket.routeName}`}
-      headerAccessory={
-        ticket.expiresAt !== null && (
-          <CountdownBadge
-            expiresAt={ticket.expiresAt}
-            describeTime={(time) => t('checkout.timeLeft', { time })}
-          />
-        )
-      }
+      headerAccessory={<HoldCountdown ticket={ticket} />}
       footer={renderFooter()}
     >
       <ScreenContent>
+        {!sale.isSuccess && <PendingChargeNotice ticket={ticket} />}
         <Form formik={formik}>
           {formik.values.passengers.map((passenger, index) => (
             <PassengerCard key={passenger.seatNumber} passenger={passenger} index={index} />
           ))}
-          <PaymentCard ticket={ticket} />
+          <PaymentCard ticket={ticket} totalCents={totalFareCents} totalLabel={t('checkout.total')}>
+            <AmountRow
+              label={t('checkout.fare', {
+                count: ticket.seatNumbers.length,
+                fare: formatMoney(ticket.seatFareCents),
+              })}
+              value={formatMoney(totalFareCents)}
+            />
+          </PaymentCard>
         </Form>
       </ScreenContent>
       {discardSheet}
@@ -115,23 +139,15 @@ export function CheckoutScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ ticketId: string; shouldReleaseOnLeave?: string }>();
   const [ticketId, setTicketId] = useState(params.ticketId);
-  const query = useGetTicketQuery(ticketId);
-
-  // `data` keeps the previous ticket while its replacement loads, so the form keeps its input.
-  if (query.data !== undefined) {
-    return (
-      <CheckoutForm
-        ticket={query.data}
-        shouldReleaseOnLeave={params.shouldReleaseOnLeave === 'true'}
-        onTicketReplaced={setTicketId}
-      />
-    );
-  }
   return (
-    <Screen title={t('checkout.title')}>
-      <ScreenContent>
-        <QueryFallback query={query} />
-      </ScreenContent>
-    </Screen>
+    <TicketLoader ticketId={ticketId} title={t('checkout.title')}>
+      {(ticket) => (
+        <CheckoutForm
+          ticket={ticket}
+          shouldReleaseOnLeave={params.shouldReleaseOnLeave === 'true'}
+          onTicketReplaced={setTicketId}
+        />
+      )}
+    </TicketLoader>
   );
 }

@@ -1,14 +1,8 @@
-import {
-  type Gender,
-  parseAmount,
-  type PassengerInput,
-  passengerInputSchema,
-  type Ticket,
-} from '@bus/contract';
+import { bookInputSchema, type Gender, type PassengerInput, type Ticket } from '@bus/contract';
 import type { FormikErrors } from 'formik';
 import { t } from 'i18next';
-import { z } from 'zod';
-import { getAmountError, validateWithSchema } from '../../ui/form/validation';
+import { validateWithSchema } from '../../ui/form/validation';
+import { INITIAL_PAYMENT_VALUES, type PaymentValues } from './payment-values';
 
 export interface PassengerValues {
   seatNumber: string;
@@ -19,28 +13,26 @@ export interface PassengerValues {
   isSameAsFirst: boolean;
 }
 
-export interface CheckoutValues {
+export interface CheckoutValues extends PaymentValues {
   passengers: PassengerValues[];
-  /** A suggested amount in cents, or the choice between the exact total and `otherCash`. */
-  cashReceived: number | 'exact' | 'other';
-  otherCash: string;
 }
 
-const passengerListSchema = z.object({ passengers: z.array(passengerInputSchema) });
-
+/** Starts from the passengers that a booking or an earlier QR attempt stored. */
 export function createCheckoutValues(ticket: Ticket): CheckoutValues {
-  return {
-    passengers: ticket.seatNumbers.map((seatNumber, index) => ({
+  const passengers = ticket.seatNumbers.map((seatNumber, index) => {
+    const stored = ticket.passengers.find(
+      (passenger) => passenger.seatNumber === seatNumber && !passenger.isCancelled,
+    );
+    return {
       seatNumber,
-      phone: '',
-      name: '',
-      gender: null,
-      idNumber: '',
-      isSameAsFirst: index > 0,
-    })),
-    cashReceived: 'exact',
-    otherCash: '',
-  };
+      phone: stored?.phone ?? '',
+      name: stored?.name ?? '',
+      gender: stored?.gender ?? null,
+      idNumber: stored?.idNumber ?? '',
+      isSameAsFirst: index > 0 && stored === undefined,
+    };
+  });
+  return { ...INITIAL_PAYMENT_VALUES, passengers };
 }
 
 /** Fills in the passengers who are the same as the first. An ID number belongs to one person, so it is not copied. */
@@ -54,28 +46,13 @@ export function resolvePassengers(passengers: PassengerValues[]): PassengerValue
 }
 
 export function parsePassengers(values: CheckoutValues): PassengerInput[] {
-  return passengerListSchema.parse({ passengers: resolvePassengers(values.passengers) }).passengers;
+  return bookInputSchema.parse({ passengers: resolvePassengers(values.passengers) }).passengers;
 }
 
-/** Returns null while the typed amount is not valid. The result is negative when the cash is short. */
-export function calculateChangeCents(
-  { cashReceived, otherCash }: CheckoutValues,
-  totalCents: number,
-): number | null {
-  if (cashReceived === 'exact') return 0;
-  if (cashReceived !== 'other') return cashReceived - totalCents;
-  const amount = parseAmount(otherCash);
-  return amount.status === 'valid' ? amount.amountCents - totalCents : null;
-}
-
-export function validateCheckout(values: CheckoutValues, totalCents: number): FormikErrors<CheckoutValues> {
-  const errors = validateWithSchema<CheckoutValues>(
-    passengerListSchema,
+export function validatePassengers(values: CheckoutValues): FormikErrors<CheckoutValues> {
+  return validateWithSchema(
+    bookInputSchema,
     { passengers: resolvePassengers(values.passengers) },
     t('checkout.fieldErrors', { returnObjects: true }),
   );
-  const changeCents = calculateChangeCents(values, totalCents);
-  if (changeCents === null) errors.otherCash = getAmountError(values.otherCash);
-  else if (changeCents < 0) errors.otherCash = t('checkout.insufficientCash');
-  return errors;
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { ErrorNotice, Notice } from '../../ui/notice';
+import { getJourneyChoice } from '../seat-map/journey';
 import { useLazyGetSeatMapQuery } from '../seat-map/seat-map-api';
 import { useHoldSeatsMutation } from './sales-api';
 
@@ -19,16 +20,13 @@ export function HoldAgainAction({ expiredTicket, onHeld }: HoldAgainActionProps)
   const error = seatMapQuery.error ?? hold.error;
 
   async function holdAgain(): Promise<void> {
-    const { tripId, fromStopId, toStopId, boardingStopId, droppingStopId, seatNumbers } = expiredTicket;
+    const { tripId, fromStopId, toStopId, seatNumbers } = expiredTicket;
     const { data: seatMap } = await getSeatMap({ tripId, fromStopId, toStopId });
     if (seatMap === undefined) return;
     const { seatMapVersion } = seatMap;
     const { data: ticket } = await holdSeats({
+      ...getJourneyChoice(expiredTicket),
       tripId,
-      fromStopId,
-      toStopId,
-      boardingStopId,
-      droppingStopId,
       seatNumbers,
       seatMapVersion,
     });

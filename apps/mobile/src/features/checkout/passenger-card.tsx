@@ -44,7 +44,8 @@ function PassengerFields({ passenger, index }: PassengerProps): ReactNode {
   const prefix = `passengers.${index}`;
   const isReturning = useReturningPassenger(prefix);
   const [, genderState, genderField] = useField<Gender | null>(`${prefix}.gender`);
-  const [hasIdNumber, setHasIdNumber] = useState(false);
+  const [, { initialValue: wasSameAsFirst }] = useField<boolean>(`${prefix}.isSameAsFirst`);
+  const [hasIdNumber, setHasIdNumber] = useState(passenger.idNumber !== '');
   return (
     <>
       <PassengerHeader
@@ -62,7 +63,7 @@ function PassengerFields({ passenger, index }: PassengerProps): ReactNode {
         icon={Phone}
         inputMode="tel"
         autoComplete="off"
-        autoFocus={index === 0}
+        autoFocus={index === 0 && passenger.phone === ''}
         accessory={isReturning && <Badge tone="success" label={t('checkout.returning')} />}
       />
       <FormTextField
@@ -73,8 +74,8 @@ function PassengerFields({ passenger, index }: PassengerProps): ReactNode {
         icon={UserRound}
         autoCapitalize="words"
         autoComplete="off"
-        autoFocus={index > 0}
-        selectTextOnFocus={index > 0}
+        autoFocus={wasSameAsFirst}
+        selectTextOnFocus={wasSameAsFirst}
       />
       {hasIdNumber && (
         <FormTextField
@@ -83,7 +84,7 @@ function PassengerFields({ passenger, index }: PassengerProps): ReactNode {
           label={t('checkout.idNumber')}
           icon={IdCard}
           autoCapitalize="characters"
-          autoFocus
+          autoFocus={passenger.idNumber === ''}
         />
       )}
       <ChoiceGroup

@@ -1,10 +1,11 @@
-import type { HoldInput, PassengerLookup, SellInput, Ticket } from '@bus/contract';
+import type { BookInput, HoldInput, PassengerLookup, SellInput, Ticket } from '@bus/contract';
 import { api } from '../../api/api';
 import { cacheReturnedTicket } from '../tickets/tickets-api';
 
 export const {
   useHoldSeatsMutation,
   useReleaseHoldMutation,
+  useBookTicketMutation,
   useSellTicketMutation,
   useFindReturningPassengerQuery,
 } = api.injectEndpoints({
@@ -20,6 +21,16 @@ export const {
         path: `v1/tickets/${ticketId}/release`,
         idempotency: { kind: 'change' },
       }),
+      invalidatesTags: ['Tickets', 'Trips'],
+    }),
+    bookTicket: build.mutation<Ticket, BookInput & { ticketId: string }>({
+      query: ({ ticketId, ...body }) => ({
+        method: 'post',
+        path: `v1/tickets/${ticketId}/book`,
+        body,
+        idempotency: { kind: 'change', ticketId },
+      }),
+      onQueryStarted: cacheReturnedTicket,
       invalidatesTags: ['Tickets', 'Trips'],
     }),
     sellTicket: build.mutation<Ticket, SellInput & { ticketId: string }>({

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -40,6 +41,7 @@ export function Shortcuts(): ReactNode {
   return (
     <Card gap="xs" style={styles.card}>
       {canSell && <Shortcut icon={BusFront} label={t('dashboard.shortcuts.sell')} href="/sell" isPrimary />}
+      <Shortcut icon={Search} label={t('dashboard.shortcuts.find')} href="/find" />
       <Shortcut icon={ChartColumn} label={t('dashboard.shortcuts.reports')} href="/reports" />
     </Card>
   );

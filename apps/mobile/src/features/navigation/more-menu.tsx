@@ -6,6 +6,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Settings2 from 'lucide-react-native/icons/settings-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,12 @@ interface MenuItem {
 const OPERATIONS_ITEMS: MenuItem[] = [];
 
 const MONEY_ITEMS: MenuItem[] = [
+  {
+    labelKey: 'refunds.title',
+    icon: Undo2,
+    href: '/refunds',
+    permissions: ['tickets.cancel', 'refunds.approve'],
+  },
   { labelKey: 'balances.ownTitle', icon: Wallet, href: '/account' },
   { labelKey: 'deposits.title', icon: Landmark, href: '/deposits', permissions: DEPOSIT_VIEW_PERMISSIONS },
   { labelKey: 'balances.title', icon: HandCoins, href: '/balances', permissions: ['reports.viewAll'] },

@@ -26,6 +26,7 @@ export function TabsLayout(): ReactNode {
       <Tabs.Protected guard={canSell}>
         <Tabs.Screen name="sell" />
       </Tabs.Protected>
+      <Tabs.Screen name="find" />
       <Tabs.Screen name="reports" />
       <Tabs.Screen name="more" />
     </Tabs>

@@ -1,6 +1,15 @@
-import type { HoldInput, Trip, TripStop } from '@bus/contract';
+import type { HoldInput, Ticket, Trip, TripStop } from '@bus/contract';
 
 export type JourneyChoice = Pick<HoldInput, 'fromStopId' | 'toStopId' | 'boardingStopId' | 'droppingStopId'>;
+
+export function getJourneyChoice({
+  fromStopId,
+  toStopId,
+  boardingStopId,
+  droppingStopId,
+}: Ticket): JourneyChoice {
+  return { fromStopId, toStopId, boardingStopId, droppingStopId };
+}
 
 export interface JourneyPoints {
   boardingOptions: TripStop[];

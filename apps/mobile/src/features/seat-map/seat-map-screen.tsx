@@ -1,8 +1,7 @@
-import { type Seat, SECOND_MS } from '@bus/contract';
+import type { Seat } from '@bus/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePolling } from '../../api/use-polling';
 import { formatCoach, formatDateTime } from '../../i18n/format';
 import { useToday } from '../../state/use-server-time';
 import { QueryView } from '../../ui/query-view';
@@ -13,10 +12,8 @@ import { HoldSheet } from './hold-sheet';
 import { type JourneyChoice, resolveJourneyPoints } from './journey';
 import { PointPickers, SegmentPicker } from './journey-pickers';
 import { SeatGrid, SeatGridSkeleton } from './seat-grid';
-import { useGetSeatMapQuery } from './seat-map-api';
 import { useCart } from './use-cart';
-
-const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
+import { useSeatMap } from './use-seat-map';
 
 export function SeatMapScreen(): ReactNode {
   const { t } = useTranslation();
@@ -24,10 +21,7 @@ export function SeatMapScreen(): ReactNode {
   const { tripId, ...initialChoice } = useLocalSearchParams<JourneyChoice & { tripId: string }>();
   const [choice, setChoice] = useState<JourneyChoice>(initialChoice);
   const [openHoldId, setOpenHoldId] = useState<string | null>(null);
-  const query = useGetSeatMapQuery(
-    { tripId, fromStopId: choice.fromStopId, toStopId: choice.toStopId },
-    usePolling(REFRESH_INTERVAL_MS),
-  );
+  const query = useSeatMap(tripId, choice);
   const seatMap = query.currentData;
   const points = seatMap && resolveJourneyPoints(seatMap.trip, choice);
   const toggleSeat = useCart(seatMap?.seats);

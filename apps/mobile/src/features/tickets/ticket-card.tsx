@@ -1,4 +1,5 @@
-import { formatPnr, type Passenger, type Ticket } from '@bus/contract';
+import { formatPnr, type Ticket } from '@bus/contract';
+import type { ParseKeys } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ import { QrCode } from '../../ui/qr-code';
 import { Text } from '../../ui/text';
 import { SPACING, useColors } from '../../ui/theme';
 import { JourneySummary } from './journey-summary';
+import { TicketPassengers } from './ticket-passengers';
 import { TicketStatusBadge } from './ticket-status-badge';
 
 const NOTCH_RADIUS = 10;
@@ -36,37 +38,16 @@ function Perforation(): ReactNode {
   );
 }
 
-function PassengerRow({ passenger, fare }: { passenger: Passenger; fare: string }): ReactNode {
-  const { t } = useTranslation();
-  const { seatNumber, name, phone, gender, idNumber } = passenger;
-  const details = [
-    phone,
-    t(`checkout.genders.${gender}`),
-    ...(idNumber === null ? [] : [t('tickets.idNumber', { idNumber })]),
-  ];
-  return (
-    <Row>
-      <Badge tone="primary" label={seatNumber} />
-      <Column isFlexible>
-        <Text variant="detailStrong">{name}</Text>
-        <Text variant="caption" color="secondaryText">
-          {details.join(' · ')}
-        </Text>
-      </Column>
-      <Text variant="detail" color="secondaryText" isNumeric>
-        {fare}
-      </Text>
-    </Row>
-  );
+function getTotalLabelKey({ status }: Ticket): ParseKeys {
+  if (status === 'sold') return 'tickets.paid';
+  return status === 'held' || status === 'booked' ? 'tickets.toPay' : 'tickets.fare';
 }
 
 export function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
   const { t } = useTranslation();
   const formatMoney = useMoneyFormatter();
-  const payment = ticket.payments.find(({ status }) => status === 'paid');
-  const totalLabel = payment
-    ? `${t('tickets.paid')} · ${t(`common.paymentMethods.${payment.method}`)}`
-    : t('tickets.fare');
+  const payment = ticket.payments.find(({ status, isOverpayment }) => status === 'paid' && !isOverpayment);
+
   return (
     <Card style={{ paddingTop: SPACING.sm }}>
       <Row>
@@ -77,7 +58,10 @@ export function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
           <Text variant="title" selectable style={{ letterSpacing: 0.5 }}>
             {formatPnr(ticket.pnr)}
           </Text>
-          <TicketStatusBadge status={ticket.status} />
+          <Row gap="xs" canWrap>
+            <TicketStatusBadge status={ticket.status} />
+            {payment && <Badge label={t(`common.paymentMethods.${payment.method}`)} />}
+          </Row>
         </Column>
         <View style={{ marginRight: -SPACING.sm }}>
           <QrCode value={ticket.pnr} size={84} label={t('tickets.qrCode')} />
@@ -86,18 +70,9 @@ export function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
       <Perforation />
       <JourneySummary ticket={ticket} />
       <Divider />
-      {ticket.passengers.map((passenger, index) => (
-        <PassengerRow key={index} passenger={passenger} fare={formatMoney(ticket.seatFareCents)} />
-      ))}
-      {ticket.passengers.length === 0 && (
-        <Row canWrap>
-          {ticket.seatNumbers.map((seatNumber) => (
-            <Badge key={seatNumber} tone="primary" label={seatNumber} />
-          ))}
-        </Row>
-      )}
+      <TicketPassengers ticket={ticket} />
       <Divider />
-      <AmountRow isTotal label={totalLabel} value={formatMoney(ticket.totalFareCents)} />
+      <AmountRow isTotal label={t(getTotalLabelKey(ticket))} value={formatMoney(ticket.totalFareCents)} />
     </Card>
   );
 }

@@ -1,33 +1,52 @@
-import type { TicketEvent } from '@bus/contract';
+import { formatPnr, type Ticket, type TicketEvent } from '@bus/contract';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDateTime } from '../../i18n/format';
+import { useMoneyFormatter } from '../../state/use-actor';
 import { useToday } from '../../state/use-server-time';
-import { Card, Column, Row } from '../../ui/layout';
+import { LinkButton } from '../../ui/button';
+import { Card, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { DetailRow } from './detail-row';
 
-/** Lists the newest event first. */
-export function TicketHistory({ events }: { events: TicketEvent[] }): ReactNode {
+function EventRow({ event }: { event: TicketEvent }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const formatMoney = useMoneyFormatter();
+  const { previousSeatNumbers, seatNumbers, amountCents, pnr, reason = null } = event.details;
+  const titleParts = [
+    t(`tickets.events.${event.type}`),
+    [previousSeatNumbers?.join(', '), seatNumbers?.join(', ')].filter(Boolean).join(' → '),
+    amountCents !== undefined && formatMoney(amountCents),
+    pnr !== undefined && formatPnr(pnr),
+  ];
+  return (
+    <DetailRow
+      title={titleParts.filter(Boolean).join(' · ')}
+      details={[event.userName ?? t('tickets.automatic'), event.counterName, reason]}
+      value={formatDateTime(event.createdAt, today)}
+    />
+  );
+}
+
+/** Lists the newest event first. */
+export function TicketHistory({ ticket: { history, replacesTicketId } }: { ticket: Ticket }): ReactNode {
+  const { t } = useTranslation();
   return (
     <Card>
-      <Text role="heading" variant="bodyStrong">
-        {t('tickets.history')}
-      </Text>
-      {[...events].reverse().map((event, index) => (
-        <Row key={index} align="flex-start">
-          <Column isFlexible>
-            <Text variant="detailStrong">{t(`tickets.events.${event.type}`)}</Text>
-            <Text variant="caption" color="secondaryText">
-              {[event.userName ?? t('tickets.automatic'), event.counterName].filter(Boolean).join(' · ')}
-            </Text>
-          </Column>
-          <Text variant="detail" color="secondaryText" isNumeric>
-            {formatDateTime(event.createdAt, today)}
-          </Text>
-        </Row>
-      ))}
+      <Row>
+        <Text role="heading" variant="bodyStrong" isFlexible>
+          {t('tickets.history')}
+        </Text>
+        {replacesTicketId !== null && (
+          <LinkButton
+            label={t('tickets.openOldTicket')}
+            onPress={() => router.push(`/tickets/${replacesTicketId}`)}
+          />
+        )}
+      </Row>
+      {history.map((event, index) => <EventRow key={index} event={event} />).reverse()}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { Ticket } from '@bus/contract';
+import type { PassengerChanges, SeatChangeInput, Ticket } from '@bus/contract';
 import type { Dispatch } from '@reduxjs/toolkit';
 import { api } from '../../api/api';
 
@@ -8,10 +8,29 @@ const ticketsApi = api.injectEndpoints({
       query: (ticketId) => ({ path: `v1/tickets/${ticketId}` }),
       providesTags: ['Tickets'],
     }),
+    changeSeat: build.mutation<Ticket, SeatChangeInput & { ticketId: string }>({
+      query: ({ ticketId, ...body }) => ({
+        method: 'post',
+        path: `v1/tickets/${ticketId}/change-seat`,
+        body,
+        idempotency: { kind: 'change', ticketId },
+      }),
+      onQueryStarted: cacheReturnedTicket,
+      invalidatesTags: ['Tickets', 'Trips'],
+    }),
+    correctPassenger: build.mutation<Ticket, PassengerChanges & { ticketId: string; seatNumber: string }>({
+      query: ({ ticketId, seatNumber, ...body }) => ({
+        method: 'patch',
+        path: `v1/tickets/${ticketId}/passengers/${encodeURIComponent(seatNumber)}`,
+        body,
+      }),
+      onQueryStarted: cacheReturnedTicket,
+      invalidatesTags: ['Tickets'],
+    }),
   }),
 });
 
-export const { useGetTicketQuery } = ticketsApi;
+export const { useGetTicketQuery, useChangeSeatMutation, useCorrectPassengerMutation } = ticketsApi;
 
 interface TicketMutationLifecycle {
   dispatch: Dispatch;

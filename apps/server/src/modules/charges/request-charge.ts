@@ -19,26 +19,19 @@ import { lockTripOfTicket } from '../trips/lock-trip';
 import { type GatewayReport, isChargeOverdue, settleCharge } from './settle-charge';
 import { buildChargeLookup, synchronizeCharge } from './synchronize-charge';
 
-type ChargeOperation = (
-  gateway: PaymentGateway | undefined,
+/** Runs `callGateway` if the payment is pending. After a gateway timeout it stays pending. */
+async function resolveChargeState(
+  { actor, logger }: ActorContext,
   payment: PaymentRecord,
-) => Promise<PaymentRecord>;
-
-/** Runs `operation` on a pending charge. After a gateway timeout the charge stays pending. */
-async function runChargeOperation(
-  { db, actor, logger, paymentGateways }: ActorContext,
-  paymentId: string,
-  operation: ChargeOperation,
+  callGateway: () => Promise<PaymentRecord>,
 ): Promise<ChargeState> {
-  const { id: companyId, code, timezone } = actor.company;
-  const payment = await getPaymentRecord(db, companyId, paymentId);
+  const { timezone } = actor.company;
   try {
-    const result =
-      payment.status === 'pending' ? await operation(paymentGateways.get(code), payment) : payment;
+    const result = payment.status === 'pending' ? await callGateway() : payment;
     return { ...convertToPayment(result, timezone), hasGatewayTimedOut: false };
   } catch (error) {
     if (!(error instanceof GatewayUnavailableError)) throw error;
-    logger.warn({ err: error, paymentId }, 'Payment gateway is unavailable');
+    logger.warn({ err: error, paymentId: payment.id }, 'Payment gateway is unavailable');
     return { ...convertToPayment(payment, timezone), hasGatewayTimedOut: true };
   }
 }
@@ -78,45 +71,48 @@ function replacePendingPayment(
 
 /**
  * A payment has one charge, so a scanned code needs a new payment once a QR code was displayed.
- * The displayed code is cancelled first, so that the passenger cannot pay both.
+ * The displayed code is cancelled before the scanned one is charged, so that the passenger cannot pay both.
  */
-async function withdrawDisplayedCode(
+async function requestScannedCharge(
   context: ActorContext,
   gateway: PaymentGateway,
   payment: PaymentRecord,
-): Promise<PaymentRecord> {
-  if (payment.qrText === null) return payment;
-  const charge = await gateway.cancelCharge(buildChargeLookup(payment));
-  return charge?.status === 'paid'
-    ? settleCharge(context, payment, charge)
-    : replacePendingPayment(context, payment);
+  scannedCode: string,
+): Promise<ChargeState> {
+  const chargeScannedCode = gateway.chargeScannedCode?.bind(gateway);
+  if (chargeScannedCode === undefined) {
+    throw createValidationError('scannedCode', "is not supported by the company's payment gateway");
+  }
+
+  const wasCodeDisplayed = payment.qrText !== null;
+  const scanPayment = wasCodeDisplayed ? await replacePendingPayment(context, payment) : payment;
+  return resolveChargeState(context, scanPayment, async () => {
+    const displayedCharge = wasCodeDisplayed ? await gateway.cancelCharge(buildChargeLookup(payment)) : null;
+    if (displayedCharge?.status === 'paid') return settleCharge(context, payment, displayedCharge);
+    return createCharge(context, scanPayment, (request) => chargeScannedCode(request, scannedCode));
+  });
+}
+
+export async function pollCharge(context: ActorContext, paymentId: string): Promise<ChargeState> {
+  const { db, actor, paymentGateways } = context;
+  const payment = await getPaymentRecord(db, actor.company.id, paymentId);
+  const gateway = paymentGateways.get(actor.company.code);
+  return resolveChargeState(context, payment, () => synchronizeCharge(context, gateway, payment));
 }
 
 /** Creates the payment's charge at the gateway. With `scannedCode`, the result may be a new payment. */
-export function requestCharge(
+export async function requestCharge(
   context: ActorContext,
   paymentId: string,
   { scannedCode }: ChargeInput,
 ): Promise<ChargeState> {
-  return runChargeOperation(context, paymentId, async (gateway, payment) => {
-    if (gateway === undefined || isChargeOverdue(payment, context.clock.now())) {
-      return synchronizeCharge(context, gateway, payment);
-    }
-    if (scannedCode === undefined)
-      return createCharge(context, payment, (request) => gateway.createQrCharge(request));
+  const { db, actor, clock, paymentGateways } = context;
+  const payment = await getPaymentRecord(db, actor.company.id, paymentId);
+  const gateway = paymentGateways.get(actor.company.code);
 
-    const chargeScannedCode = gateway.chargeScannedCode?.bind(gateway);
-    if (chargeScannedCode === undefined) {
-      throw createValidationError('scannedCode', "is not supported by the company's payment gateway");
-    }
-    const currentPayment = await withdrawDisplayedCode(context, gateway, payment);
-    if (currentPayment.status !== 'pending') return currentPayment;
-    return createCharge(context, currentPayment, (request) => chargeScannedCode(request, scannedCode));
-  });
-}
-
-export function pollCharge(context: ActorContext, paymentId: string): Promise<ChargeState> {
-  return runChargeOperation(context, paymentId, (gateway, payment) =>
-    synchronizeCharge(context, gateway, payment),
+  if (gateway === undefined || isChargeOverdue(payment, clock.now())) return pollCharge(context, paymentId);
+  if (scannedCode !== undefined) return requestScannedCharge(context, gateway, payment, scannedCode);
+  return resolveChargeState(context, payment, () =>
+    createCharge(context, payment, (request) => gateway.createQrCharge(request)),
   );
 }

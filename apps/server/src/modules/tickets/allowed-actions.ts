@@ -2,7 +2,12 @@ import type { TicketAction } from '@bus/contract';
 import type { ActorContext } from '../../context';
 import { hasPermission } from '../identity/actor';
 import { isTripOpen } from '../trips/departure-rules';
-import { findCancelRestriction, findRescheduleRestriction, isBookingOpen, isIssued } from './eligibility';
+import {
+  findRescheduleRestriction,
+  isBookingOpen,
+  isIssued,
+  listCancellableSeatNumbers,
+} from './eligibility';
 import type { TicketRecord } from './queries';
 import { getEffectiveStatus, getTicketTripStatus } from './status';
 
@@ -27,8 +32,7 @@ export function listAllowedActions(
   if (!isIssued(ticket, now)) return actions;
 
   const canCancel =
-    hasPermission(actor, 'tickets.cancel') &&
-    ticket.seatNumbers.some((seatNumber) => findCancelRestriction(ticket, [seatNumber], now) === null);
+    hasPermission(actor, 'tickets.cancel') && listCancellableSeatNumbers(ticket, now).length > 0;
   const canReschedule =
     hasPermission(actor, 'tickets.reschedule') && findRescheduleRestriction(ticket, now) === null;
   if (hasPermission(actor, 'tickets.print')) actions.push('print');

@@ -73,6 +73,11 @@ export function findCancelRestriction(
   return hasBoarded ? 'boarded' : null;
 }
 
+export function listCancellableSeatNumbers(ticket: TicketRecord, now: Date): string[] {
+  if (!isIssued(ticket, now)) return [];
+  return ticket.seatNumbers.filter((seatNumber) => findCancelRestriction(ticket, [seatNumber], now) === null);
+}
+
 /** Returns what prevents rescheduling an issued ticket, or null. */
 export function findRescheduleRestriction(ticket: TicketRecord, now: Date): TicketRestriction | null {
   if (isDisrupted(ticket)) return null;

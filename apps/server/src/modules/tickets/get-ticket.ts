@@ -1,4 +1,5 @@
 import type { Ticket } from '@bus/contract';
+import { type InferResult, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { ActorContext } from '../../context';
 import type { Database } from '../../db/schema';
@@ -8,7 +9,7 @@ import { convertToPayment } from '../payments/queries';
 import { convertToRefund } from '../payments/refund-queries';
 import { calculateDelayMinutes } from '../trips/departure-rules';
 import { listAllowedActions } from './allowed-actions';
-import { findRescheduleRestriction, isDisrupted, isIssued } from './eligibility';
+import { findRescheduleRestriction, isDisrupted, isIssued, listCancellableSeatNumbers } from './eligibility';
 import { selectTicketRecords } from './queries';
 import { getEffectiveStatus, getTicketTripStatus } from './status';
 
@@ -64,12 +65,10 @@ function selectTicketDetails(db: Database, companyId: string) {
     ]);
 }
 
-export async function getTicket(context: ActorContext, ticketId: string): Promise<Ticket> {
-  const { db, actor, clock } = context;
-  const row = await selectTicketDetails(db, actor.company.id)
-    .where('ticket.id', '=', ticketId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Ticket', ticketId));
+type TicketDetailRow = InferResult<ReturnType<typeof selectTicketDetails>>[number];
 
+function convertToTicket(context: ActorContext, row: TicketDetailRow): Ticket {
+  const { actor, clock } = context;
   const now = clock.now();
   const { timezone } = actor.company;
   // The response schema removes the row's other columns.
@@ -82,6 +81,7 @@ export async function getTicket(context: ActorContext, ticketId: string): Promis
     delayMinutes: calculateDelayMinutes(row),
     expiresAt: row.expiresAt && formatTimestamp(row.expiresAt, timezone),
     replacesTicketId: row.replacedTicketIds.at(-1) ?? null,
+    cancellableSeatNumbers: listCancellableSeatNumbers(row, now),
     isDisrupted: isDisrupted(row),
     restriction: isIssued(row, now) ? findRescheduleRestriction(row, now) : null,
     payments: row.payments.map((payment) => convertToPayment(payment, timezone)),
@@ -92,4 +92,19 @@ export async function getTicket(context: ActorContext, ticketId: string): Promis
     })),
     allowedActions: listAllowedActions(context, row, now),
   };
+}
+
+export async function getTicket(context: ActorContext, ticketId: string): Promise<Ticket> {
+  const row = await selectTicketDetails(context.db, context.actor.company.id)
+    .where('ticket.id', '=', ticketId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Ticket', ticketId));
+  return convertToTicket(context, row);
+}
+
+/** Omits each of `ticketIds` that is not a ticket of the actor's company. */
+export async function listTicketsById(context: ActorContext, ticketIds: string[]): Promise<Ticket[]> {
+  const rows = await selectTicketDetails(context.db, context.actor.company.id)
+    .where('ticket.id', '=', sql<string>`any(${ticketIds}::uuid[])`)
+    .execute();
+  return rows.map((row) => convertToTicket(context, row));
 }

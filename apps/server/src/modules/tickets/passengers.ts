@@ -1,16 +1,9 @@
-import type { PassengerInput, PassengerLookup } from '@bus/contract';
+import { getPhoneSuffix, type PassengerInput, type PassengerLookup } from '@bus/contract';
 import { sql, type Updateable } from 'kysely';
 import type { Database } from '../../db/schema';
 import type { TicketTables } from '../../db/tables/tickets';
 import { createValidationError } from '../../errors';
 import type { TicketRecord } from './queries';
-
-// Must match the generated column passenger.phone_suffix.
-const PHONE_SUFFIX_LENGTH = 10;
-
-export function getPhoneSuffix(phone: string): string {
-  return phone.replace('+', '').slice(-PHONE_SUFFIX_LENGTH);
-}
 
 /** Lists the passengers who are not cancelled. */
 export function listActivePassengers(db: Database, ticketId: string): Promise<PassengerInput[]> {

@@ -1,17 +1,16 @@
 import {
   idSchema,
-  normalizePhone,
   type Page,
+  parsePassengerQuery,
   parsePnr,
   type TicketSearchQuery,
   type TicketSummary,
 } from '@bus/contract';
-import { type Expression, type InferResult, sql, type SqlBool } from 'kysely';
+import { type InferResult, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { ActorContext } from '../../context';
 import { containsText, createPage, decodeCursor } from '../../db/paging';
 import { formatTimestamp } from '../../values/business-time';
-import { getPhoneSuffix } from './passengers';
 import { selectTicketRecords } from './queries';
 import { getEffectiveStatus, getTicketTripStatus } from './status';
 
@@ -34,14 +33,6 @@ function selectTicketSummaries({ db, actor }: ActorContext) {
 
 type SummaryRow = InferResult<ReturnType<typeof selectTicketSummaries>>[number];
 
-/** Digits match phones, with or without a country code. Any other text matches names. */
-function matchPassenger(text: string): Expression<SqlBool> {
-  const phone = normalizePhone(text);
-  return /^\+?\d{3,}$/.test(phone)
-    ? containsText('passenger.phone', getPhoneSuffix(phone))
-    : containsText('passenger.name', text);
-}
-
 /** Selects only the ids of one page, so that the joins of a summary run for those tickets alone. */
 function selectPageIds({ db, actor }: ActorContext, search: TicketSearchQuery) {
   let query = db.selectFrom('ticket').select('id').where('companyId', '=', actor.company.id);
@@ -52,7 +43,8 @@ function selectPageIds({ db, actor }: ActorContext, search: TicketSearchQuery) {
     query = query.where('status', '<>', sql.lit('held'));
     if (actor.counter !== null) query = query.where('counterId', '=', actor.counter.id);
   } else {
-    passengers = passengers.where(matchPassenger(search.query));
+    const { field, text } = parsePassengerQuery(search.query);
+    passengers = passengers.where(containsText(`passenger.${field}`, text));
   }
   if (search.fromDate !== undefined) query = query.where('journeyDate', '>=', search.fromDate);
   if (search.toDate !== undefined) query = query.where('journeyDate', '<=', search.toDate);

@@ -10,10 +10,14 @@ import { navigation } from './navigation';
 import { network } from './network';
 import { pendingRequests } from './pending-requests';
 import { reports } from './reports';
+import { qrPayment } from './qr-payment';
+import { refunds } from './refunds';
+import { reschedule } from './reschedule';
 import { scanner } from './scanner';
 import { seatMap } from './seat-map';
 import { session } from './session';
 import { setup } from './setup';
+import { ticketSearch } from './ticket-search';
 import { tickets } from './tickets';
 import { tripSearch } from './trip-search';
 
@@ -30,10 +34,14 @@ export const en = {
   network,
   pendingRequests,
   reports,
+  qrPayment,
+  refunds,
+  reschedule,
   scanner,
   seatMap,
   session,
   setup,
+  ticketSearch,
   tickets,
   tripSearch,
 };

@@ -1,0 +1,1 @@
+export { TicketSearchScreen as default } from '../../../features/ticket-search/ticket-search-screen';
