@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 import { connectivity } from './src/adapters/connectivity';
 import { createFileSharing } from './src/adapters/file-sharing';
 import { haptics } from './src/adapters/haptics';
+import { blePrinterTransport } from './src/adapters/printer/ble-printer-transport';
+import { classicPrinterTransport } from './src/adapters/printer/classic-printer-transport';
 import { qrScanner } from './src/adapters/qr-scanner';
 import { secureStore } from './src/adapters/secure-store';
 import { App } from './src/root/app';
@@ -22,6 +25,7 @@ const services: Services = {
   connectivity,
   fileSharing: createFileSharing(),
   haptics,
+  printerTransport: Platform.OS === 'ios' ? blePrinterTransport : classicPrinterTransport,
   qrScanner,
 };
 

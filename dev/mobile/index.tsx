@@ -6,6 +6,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createFakeDevice } from './src/fake-device';
 import { browserFileSharing } from './src/fake-file-sharing';
+import { FakePrinterLayout } from './src/printer/fake-printer-layout';
 
 const DEV_SERVER_PORT = 3000;
 
@@ -34,4 +35,8 @@ const services: Services = {
   fileSharing: Platform.OS === 'web' ? browserFileSharing : device.fileSharing,
 };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <FakePrinterLayout transport={device.printerTransport}>
+    <App services={services} />
+  </FakePrinterLayout>
+));

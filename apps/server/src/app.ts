@@ -13,6 +13,7 @@ import { registerDepositEndpoints } from './modules/deposits/endpoints';
 import { registerIdentityEndpoints } from './modules/identity/endpoints';
 import { registerNotificationEndpoints } from './modules/notifications/endpoints';
 import { registerRefundEndpoints } from './modules/refunds/endpoints';
+import { registerPrintingEndpoints } from './modules/printing/endpoints';
 import { registerReportEndpoints } from './modules/reports/endpoints';
 import { registerRescheduleEndpoints } from './modules/reschedules/endpoints';
 import { registerSaleEndpoints } from './modules/sales/endpoints';
@@ -34,6 +35,7 @@ async function registerModuleEndpoints(api: Api): Promise<void> {
   registerIdentityEndpoints(api);
   registerNotificationEndpoints(api);
   registerRefundEndpoints(api);
+  registerPrintingEndpoints(api);
   registerReportEndpoints(api);
   registerRescheduleEndpoints(api);
   registerSaleEndpoints(api);

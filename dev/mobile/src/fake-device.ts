@@ -4,12 +4,14 @@ import { createFakeFileSharing, type FakeFileSharing } from './fake-file-sharing
 import { createFakeHaptics, type FakeHaptics } from './fake-haptics';
 import { createFakeKeyValueStore } from './fake-key-value-store';
 import { createFakeQrScanner, type FakeQrScanner } from './fake-qr-scanner';
+import { createFakePrinterTransport, type FakePrinterTransport } from './printer/fake-printer-transport';
 
 /** A fake for every device service. */
 export interface FakeDevice extends Omit<Services, 'apiUrl' | 'fetch'> {
   connectivity: FakeConnectivity;
   fileSharing: FakeFileSharing;
   haptics: FakeHaptics;
+  printerTransport: FakePrinterTransport;
   qrScanner: FakeQrScanner;
 }
 
@@ -21,6 +23,7 @@ export function createFakeDevice(): FakeDevice {
     connectivity: createFakeConnectivity(),
     fileSharing: createFakeFileSharing(),
     haptics: createFakeHaptics(),
+    printerTransport: createFakePrinterTransport(),
     qrScanner: createFakeQrScanner(),
   };
 }

@@ -15,6 +15,7 @@ export * from './schemas/deposits';
 export * from './schemas/identity';
 export * from './schemas/notifications';
 export * from './schemas/payments';
+export * from './schemas/printing';
 export * from './schemas/record-in-use';
 export * from './schemas/refunds';
 export * from './schemas/reports';

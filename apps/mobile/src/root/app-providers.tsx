@@ -5,6 +5,7 @@ import { Provider } from 'react-redux';
 import { api } from '../api/api';
 import { monitorConnection } from '../api/monitor-connection';
 import { restorePendingRequests } from '../api/pending-requests';
+import { restorePrinterSettings } from '../features/printing/printer-settings-slice';
 import { restoreSession } from '../features/session/stored-session';
 import { i18n } from '../i18n/i18n';
 import { type Services, ServicesContext } from '../services/services';
@@ -14,7 +15,10 @@ export function AppProviders({ services, children }: { services: Services; child
   const [store] = useState(() => createAppStore(services));
 
   useEffect(() => {
-    void store.dispatch(restorePendingRequests()).then(() => store.dispatch(restoreSession()));
+    void Promise.all([
+      store.dispatch(restorePendingRequests()),
+      store.dispatch(restorePrinterSettings()),
+    ]).then(() => store.dispatch(restoreSession()));
     const stopMonitoring = monitorConnection(store, services.connectivity);
     return () => {
       stopMonitoring();

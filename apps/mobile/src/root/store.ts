@@ -1,5 +1,6 @@
 import { combineSlices, configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import { api } from '../api/api';
+import { printerSettingsSlice } from '../features/printing/printer-settings-slice';
 import { cartSlice } from '../features/seat-map/cart-slice';
 import { eraseStoredSession, storeSession } from '../features/session/stored-session';
 import { tripSearchSlice } from '../features/trip-search/trip-search-slice';
@@ -16,6 +17,7 @@ const rootReducer = combineSlices(
   cartSlice,
   connectionSlice,
   pendingRequestsSlice,
+  printerSettingsSlice,
   serverClockSlice,
   sessionSlice,
   tripSearchSlice,

@@ -3,6 +3,7 @@ import type { Connectivity } from './connectivity';
 import type { FileSharing } from './file-sharing';
 import type { Haptics } from './haptics';
 import type { KeyValueStore } from './key-value-store';
+import type { PrinterTransport } from './printer-transport';
 import type { QrScanner } from './qr-scanner';
 
 /** What an entry point builds and passes to the app. */
@@ -16,6 +17,7 @@ export interface Services {
   connectivity: Connectivity;
   fileSharing: FileSharing;
   haptics: Haptics;
+  printerTransport: PrinterTransport;
   qrScanner: QrScanner;
 }
 

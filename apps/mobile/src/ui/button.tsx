@@ -87,17 +87,32 @@ interface IconButtonProps {
   onPress: () => unknown;
   color?: ColorName;
   background?: ColorName;
+  /** Shows progress and ignores presses. */
+  isLoading?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, background }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  background,
+  isLoading = false,
+}: IconButtonProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isLoading}
+      disabled={isLoading}
       onPress={() => void onPress()}
       style={[styles.iconButton, background && { backgroundColor: colors[background] }]}
     >
-      <Icon icon={icon} color={color} size={22} />
+      {isLoading ? (
+        <ActivityIndicator color={colors.primary} />
+      ) : (
+        <Icon icon={icon} color={color} size={22} />
+      )}
     </Touchable>
   );
 }

@@ -10,6 +10,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createStyles, MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { PrinterSettingsButton } from '../printing/printer-settings-button';
 
 interface DashboardHeaderProps {
   scope: DashboardQuery['scope'];
@@ -46,6 +47,7 @@ export function DashboardHeader({ scope, onScopeChange }: DashboardHeaderProps):
           </Row>
         </Touchable>
       )}
+      <PrinterSettingsButton />
     </Row>
   );
 }

@@ -5,6 +5,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Printer from 'lucide-react-native/icons/printer';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -38,6 +39,7 @@ const MONEY_ITEMS: MenuItem[] = [
 ];
 
 const SETTINGS_ITEMS: MenuItem[] = [
+  { labelKey: 'printing.settings.title', icon: Printer, href: '/printer' },
   { labelKey: 'accounts.passwords.change', icon: KeyRound, href: '/change-password' },
   { labelKey: 'setup.title', icon: Settings2, href: '/setup', permissions: ['setup.manage', 'users.manage'] },
 ];

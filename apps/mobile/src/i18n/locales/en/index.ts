@@ -13,6 +13,7 @@ import { reports } from './reports';
 import { qrPayment } from './qr-payment';
 import { refunds } from './refunds';
 import { reschedule } from './reschedule';
+import { printing } from './printing';
 import { scanner } from './scanner';
 import { seatMap } from './seat-map';
 import { session } from './session';
@@ -37,6 +38,7 @@ export const en = {
   qrPayment,
   refunds,
   reschedule,
+  printing,
   scanner,
   seatMap,
   session,

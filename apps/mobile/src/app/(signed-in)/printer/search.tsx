@@ -1,0 +1,1 @@
+export { PrinterSearchScreen as default } from '../../../features/printing/printer-search-screen';
