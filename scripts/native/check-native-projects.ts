@@ -5,7 +5,6 @@ import { runExpo } from '@bus/dev-server/expo-cli';
 import { type LinkedModule, listLinkedModules } from './autolinking';
 
 const EXPECTED_ANDROID_PERMISSIONS = [
-  'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
   'ACCESS_NETWORK_STATE',
   'BLUETOOTH',
@@ -68,7 +67,7 @@ function listIosUsageKeys(projectDirectory: string): string[] {
 
 /** Generates both native projects from a copy of the app's configuration, and checks permissions and linking. */
 export async function checkNativeProjects(appDirectory: string, projectDirectory: string): Promise<void> {
-  for (const name of ['app.json', 'app.config.ts', 'package.json', 'assets']) {
+  for (const name of ['app.json', 'app.config.ts', 'package.json', 'assets', 'plugins']) {
     cpSync(join(appDirectory, name), join(projectDirectory, name), { recursive: true });
   }
   await runExpo(projectDirectory, ['prebuild', '--no-install']);

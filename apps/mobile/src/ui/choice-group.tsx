@@ -28,7 +28,7 @@ export function Chip({ label, isSelected, onPress, icon, role = 'radio', isFlexi
       style={[styles.chip, isSelected && styles.selected, isFlexible && styles.flexible]}
     >
       {icon && <Icon icon={icon} color={color} size={18} />}
-      <Text variant="detailStrong" color={color} align="center" style={styles.label}>
+      <Text variant="detailStrong" color={color} align="center" numberOfLines={2} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -86,5 +86,5 @@ const useStyles = createStyles((colors) => ({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   flexible: { flex: 1, paddingHorizontal: SPACING.xs },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, maxWidth: 220 },
 }));

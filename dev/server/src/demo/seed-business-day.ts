@@ -82,6 +82,7 @@ async function planSales(
       .execute();
     for (const { id, scheduledAt } of tripRows) {
       const trip = await agent.get<Trip>(`/v1/trips/${id}`);
+      if (trip.stops.at(-1)?.stopId === agent.session.counter?.stopId) continue;
       sales.push(
         ...Array.from({ length: salesPerTrip }, (_, index) => ({
           agent,

@@ -98,7 +98,7 @@ export function DashboardScreen(): ReactNode {
         <View style={styles.hero}>
           <Column gap="sm" style={styles.column}>
             <DashboardHeader scope={scope} onScopeChange={canViewAll ? setPreferredScope : undefined} />
-            <SalesSummary scope={scope} dashboard={query.currentData} />
+            <SalesSummary scope={scope} dashboard={query.currentData} isLoading={query.isFetching} />
           </Column>
         </View>
         <Column gap="md" style={[styles.column, styles.content]}>

@@ -13,19 +13,20 @@ const MIN_BAR_HEIGHT = 4;
 
 interface FigureProps {
   label: string;
-  amountCents: number | undefined;
+  /** Undefined while it loads, and null when it could not be loaded. */
+  amountCents: number | null | undefined;
   variant?: 'display' | 'bodyStrong';
 }
 
 function Figure({ label, amountCents, variant = 'bodyStrong' }: FigureProps): ReactNode {
   const formatMoney = useMoneyFormatter();
-  const amount = amountCents === undefined ? undefined : formatMoney(amountCents);
+  const amount = typeof amountCents === 'number' ? formatMoney(amountCents) : '–';
   return (
-    <Column accessible aria-label={[label, amount].join(' ')} style={{ flexGrow: 1 }}>
+    <Column accessible aria-label={`${label} ${amount}`} style={{ flexGrow: 1 }}>
       <Text variant="caption" color="onBrandSecondary">
         {label}
       </Text>
-      {amount === undefined ? (
+      {amountCents === undefined ? (
         <Skeleton
           color="brandMuted"
           width={4 * TEXT_STYLES[variant].fontSize}
@@ -70,24 +71,26 @@ function SalesTrend({ dashboard }: { dashboard: Dashboard }): ReactNode {
 interface SalesSummaryProps {
   scope: DashboardQuery['scope'];
   dashboard: Dashboard | undefined;
+  isLoading: boolean;
 }
 
-export function SalesSummary({ scope, dashboard }: SalesSummaryProps): ReactNode {
+export function SalesSummary({ scope, dashboard, isLoading }: SalesSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const missingAmount = isLoading ? undefined : null;
   return (
     <Column gap="md">
       <Row canWrap>
         <Figure
           variant="display"
           label={t(`dashboard.grossSales.${scope}`)}
-          amountCents={dashboard?.grossSalesCents}
+          amountCents={dashboard?.grossSalesCents ?? missingAmount}
         />
         {dashboard && <SalesTrend dashboard={dashboard} />}
       </Row>
       <Row canWrap>
-        <Figure label={t('dashboard.netCash')} amountCents={dashboard?.netCashCents} />
-        <Figure label={t('dashboard.refunds')} amountCents={dashboard?.refundsCents} />
-        <Figure label={t('dashboard.commission')} amountCents={dashboard?.commissionCents} />
+        <Figure label={t('dashboard.netCash')} amountCents={dashboard?.netCashCents ?? missingAmount} />
+        <Figure label={t('dashboard.refunds')} amountCents={dashboard?.refundsCents ?? missingAmount} />
+        <Figure label={t('dashboard.commission')} amountCents={dashboard?.commissionCents ?? missingAmount} />
       </Row>
     </Column>
   );
