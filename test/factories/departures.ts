@@ -1,6 +1,6 @@
 import { readBody } from '../api-client';
 import { createTestCompany } from './companies';
-import { createTrip } from './network';
+import { createLayout, createTrip } from './network';
 
 /** `tripFields` are the options of `createTrip`. */
 export async function createCompanyWithTrip(tripFields) {
@@ -53,4 +53,54 @@ export function createCost(company, trip, fields) {
 
 export function listCosts(company, trip) {
   return readBody(company.supervisor.get(`/v1/trips/${trip.id}/costs`));
+}
+
+export function requestBoarding(client, trip, body) {
+  return client.post(`/v1/trips/${trip.id}/board`, body);
+}
+
+export function boardTicket(company, ticket) {
+  return readBody(requestBoarding(company.supervisor, { id: ticket.tripId }, { pnr: ticket.pnr }));
+}
+
+export function requestDelay(client, trip, delayMinutes, fromStopIndex = 0) {
+  return client.post(`/v1/trips/${trip.id}/delay`, {
+    stopId: trip.stops[fromStopIndex].stopId,
+    delayMinutes,
+  });
+}
+
+export function delayTrip(company, trip, delayMinutes, fromStopIndex) {
+  return readBody(requestDelay(company.supervisor, trip, delayMinutes, fromStopIndex));
+}
+
+export function requestTripCancellation(client, trip, reason = 'Engine failure') {
+  return client.post(`/v1/trips/${trip.id}/cancel`, { reason });
+}
+
+export function cancelTrip(company, trip) {
+  return readBody(requestTripCancellation(company.supervisor, trip));
+}
+
+/** Creates a 36-seat layout, which lacks the default layout's seats J1 to J4. */
+export function createSmallLayout(company) {
+  return createLayout(company, { name: 'Non-AC', rowCount: 9 });
+}
+
+export function requestCoachChange(client, trip, layout, seatAssignments) {
+  return client.post(`/v1/trips/${trip.id}/change-coach`, {
+    layoutId: layout.id,
+    coachNumber: '108',
+    seatAssignments,
+  });
+}
+
+/** Returns the search results from the stop at `stopIndex` to the route's last stop. */
+export async function searchTripsFrom(company, stopIndex, date) {
+  const query = {
+    originStopId: company.stops[stopIndex].id,
+    destinationStopId: company.stops.at(-1).id,
+    date,
+  };
+  return (await readBody(company.agent.get('/v1/trips/search', query))).items;
 }

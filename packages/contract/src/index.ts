@@ -4,6 +4,7 @@ export * from './input/amounts';
 export * from './input/normalization';
 export * from './permissions';
 export * from './schemas/balances';
+export * from './schemas/boarding';
 export * from './schemas/catalog';
 export * from './schemas/common';
 export * from './schemas/counters';

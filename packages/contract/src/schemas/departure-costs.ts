@@ -38,9 +38,10 @@ export const tripCostsSchema = z.object({
   items: z.array(departureCostSchema),
   nextCursor: z.null(),
   totals: z.object({
-    netSalesCents: z.int().describe('Sales minus refunds. A rescheduled fare counts for its new trip.'),
+    netSalesCents: z.int(),
+    transfersCents: z.int().describe('Fares that reschedules moved to this trip, minus those moved away.'),
     costsCents: z.int(),
-    marginCents: z.int().describe('netSalesCents minus costsCents.'),
+    marginCents: z.int().describe('netSalesCents plus transfersCents minus costsCents.'),
   }),
 });
 export type TripCosts = z.infer<typeof tripCostsSchema>;

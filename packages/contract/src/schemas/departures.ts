@@ -40,7 +40,7 @@ export type Departure = z.infer<typeof departureSchema>;
 
 export const tripStopInputSchema = z.object({ stopId: idSchema });
 
-export const manifestPassengerSchema = z.object({
+const manifestPassengerSchema = z.object({
   ticketId: z.string(),
   pnr: z.string(),
   seatNumber: z.string(),

@@ -1,4 +1,9 @@
-import { getTimestampDate, getTimestampTime, type TripOffer } from '@bus/contract';
+import {
+  DEPARTURE_LIST_PERMISSIONS,
+  getTimestampDate,
+  getTimestampTime,
+  type TripOffer,
+} from '@bus/contract';
 import { router } from 'expo-router';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import type { ReactNode } from 'react';
@@ -72,6 +77,7 @@ function DepartureRow({ departure }: { departure: TripOffer }): ReactNode {
 export function UpcomingDepartures({ departures }: { departures: TripOffer[] }): ReactNode {
   const { t } = useTranslation();
   const canSell = useHasPermission('tickets.sell');
+  const canListDepartures = useHasPermission(DEPARTURE_LIST_PERMISSIONS);
   const openSearch = (): void => router.navigate('/sell');
 
   if (departures.length === 0) {
@@ -92,7 +98,11 @@ export function UpcomingDepartures({ departures }: { departures: TripOffer[] }):
     <>
       <SectionHeader
         title={t('dashboard.nextDepartures')}
-        action={canSell && <LinkButton label={t('dashboard.seeAll')} onPress={openSearch} />}
+        action={
+          canListDepartures && (
+            <LinkButton label={t('dashboard.seeAll')} onPress={() => router.push('/departures')} />
+          )
+        }
       />
       <ListCard>
         {departures.map((departure) => (

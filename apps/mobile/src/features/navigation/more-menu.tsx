@@ -1,7 +1,8 @@
-import { DEPOSIT_VIEW_PERMISSIONS, type Permission } from '@bus/contract';
+import { DEPARTURE_LIST_PERMISSIONS, DEPOSIT_VIEW_PERMISSIONS, type Permission } from '@bus/contract';
 import { router } from 'expo-router';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import BusFront from 'lucide-react-native/icons/bus-front';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -24,7 +25,14 @@ interface MenuItem {
   permissions?: Permission[];
 }
 
-const OPERATIONS_ITEMS: MenuItem[] = [];
+const OPERATIONS_ITEMS: MenuItem[] = [
+  {
+    labelKey: 'departures.title',
+    icon: BusFront,
+    href: '/departures',
+    permissions: DEPARTURE_LIST_PERMISSIONS,
+  },
+];
 
 const MONEY_ITEMS: MenuItem[] = [
   {

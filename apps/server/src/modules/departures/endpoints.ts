@@ -1,15 +1,20 @@
 import {
+  boardingInputSchema,
+  boardingResultSchema,
   createPageSchema,
   DEPARTURE_LIST_PERMISSIONS,
   departureListQuerySchema,
   departureSchema,
   idParamsSchema,
   manifestSchema,
+  ticketSchema,
   tripSchema,
   tripStopInputSchema,
+  undoBoardingInputSchema,
 } from '@bus/contract';
 import { runTransaction } from '../../context';
 import type { Api } from '../../http/api';
+import { boardPassengers, undoBoarding } from './board-passengers';
 import { registerCostEndpoints } from './costs/endpoints';
 import { registerDisruptionEndpoints } from './disruption-endpoints';
 import { getBoardingList, getManifest } from './get-manifest';
@@ -74,6 +79,36 @@ export function registerDepartureEndpoints(api: Api): void {
     },
     ({ actorContext, params, body }) =>
       runTransaction(actorContext, (context) => startBoarding(context, params.id, body.stopId)),
+  );
+
+  api.post(
+    '/trips/:id/board',
+    {
+      config: { permission: 'boarding.manage' },
+      schema: {
+        summary: 'Check a ticket against the trip, and mark its passengers as boarded',
+        params: idParamsSchema,
+        body: boardingInputSchema,
+        response: { 200: boardingResultSchema },
+      },
+    },
+    ({ actorContext, params, body }) =>
+      runTransaction(actorContext, (context) => boardPassengers(context, params.id, body)),
+  );
+
+  api.post(
+    '/tickets/:id/undo-boarding',
+    {
+      config: { permission: 'boarding.manage' },
+      schema: {
+        summary: 'Mark passengers as not boarded',
+        params: idParamsSchema,
+        body: undoBoardingInputSchema,
+        response: { 200: ticketSchema },
+      },
+    },
+    ({ actorContext, params, body }) =>
+      runTransaction(actorContext, (context) => undoBoarding(context, params.id, body.seatNumbers)),
   );
 
   api.post(

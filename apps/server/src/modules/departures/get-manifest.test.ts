@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
+import { advanceClock } from '@bus/test/clock';
 import { createTestCompany } from '@bus/test/factories/companies';
 import { createCompanyWithTrip, getManifest } from '@bus/test/factories/departures';
-import { createHold, createSoldTicket } from '@bus/test/factories/tickets';
+import { createBooking, createHold, createSoldTicket } from '@bus/test/factories/tickets';
 import { setUpTestServer } from '@bus/test/server/set-up-test-server';
 
 setUpTestServer();
@@ -35,6 +36,31 @@ test('passengers are ordered by boarding stop, then by seat', async () => {
   const { passengers } = await getManifest(company, trip);
 
   expect(passengers.map((passenger) => passenger.seatNumber)).toEqual(['B2', 'C1', 'A1']);
+});
+
+test('an unpaid booking has the status booked', async () => {
+  const { company, trip } = await createCompanyWithTrip();
+  await createBooking(company, { trip });
+
+  expect((await getManifest(company, trip)).passengers).toMatchObject([{ status: 'booked' }]);
+});
+
+test('an expired booking is not on the manifest', async () => {
+  const { company, trip } = await createCompanyWithTrip({ hoursUntilDeparture: 3 });
+  await createBooking(company, { trip });
+
+  await advanceClock({ hours: 1 });
+
+  expect((await getManifest(company, trip)).passengers).toEqual([]);
+});
+
+test('a cancelled seat is not on the manifest', async () => {
+  const { company, trip } = await createCompanyWithTrip();
+  const ticket = await createSoldTicket(company, { trip, seatNumbers: ['A1', 'A2'] });
+
+  await company.agent.post(`/v1/tickets/${ticket.id}/cancel`, { seatNumbers: ['A1'] });
+
+  expect((await getManifest(company, trip)).passengers).toMatchObject([{ seatNumber: 'A2' }]);
 });
 
 test('a hold is not on the manifest', async () => {

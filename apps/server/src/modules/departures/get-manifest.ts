@@ -1,16 +1,16 @@
 import type { Manifest, ManifestPassenger } from '@bus/contract';
 import { sql } from 'kysely';
 import type { ActorContext } from '../../context';
-import { selectTicketRecords } from '../tickets/queries';
 import { convertToTrip } from '../trips/get-trip';
 import { getTripRecord } from '../trips/queries';
+import { selectActiveTickets } from './active-tickets';
 import { assertCanBoardAtStop } from './trip-access';
 
 /** Returns the passengers of the trip's sold tickets and unexpired bookings, without cancelled seats. */
-export async function getManifest({ db, actor, clock }: ActorContext, tripId: string): Promise<Manifest> {
-  const now = clock.now();
+export async function getManifest(context: ActorContext, tripId: string): Promise<Manifest> {
+  const { db, actor, clock } = context;
   const trip = await getTripRecord(db, actor.company.id, tripId);
-  const passengers = await selectTicketRecords(db, actor.company.id)
+  const passengers = await selectActiveTickets(context, tripId)
     .innerJoin('passenger', 'passenger.ticketId', 'ticket.id')
     .innerJoin('stop as droppingStop', 'droppingStop.id', 'ticket.droppingStopId')
     .clearSelect()
@@ -20,15 +20,13 @@ export async function getManifest({ db, actor, clock }: ActorContext, tripId: st
       'droppingStop.name as droppingStopName',
       eb('passenger.boardedAt', 'is not', null).$castTo<boolean>().as('hasBoarded'),
     ])
-    .where('ticket.tripId', '=', tripId)
     .where('ticket.status', 'in', ['booked', 'sold'])
-    .where((eb) => eb.or([eb('ticket.expiresAt', 'is', null), eb('ticket.expiresAt', '>', now)]))
     .where('passenger.cancelledAt', 'is', null)
     .orderBy('boarding.stopIndex')
     .orderBy(sql`array_position(${trip.seatNumbers}::text[], passenger.seat_number)`)
     .$narrowType<{ status: ManifestPassenger['status'] }>()
     .execute();
-  return { trip: convertToTrip(trip, actor.company.timezone, now), passengers };
+  return { trip: convertToTrip(trip, actor.company.timezone, clock.now()), passengers };
 }
 
 /** Returns the part of the manifest that boards at `stopId`. */

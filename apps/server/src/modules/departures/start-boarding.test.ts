@@ -1,12 +1,14 @@
 import { expect, test } from 'vitest';
 import { advanceClock } from '@bus/test/clock';
+import { createTestCompany } from '@bus/test/factories/companies';
 import {
   createCompanyWithTrip,
   markDeparted,
   requestBoardingStart,
   startBoarding,
 } from '@bus/test/factories/departures';
-import { requestHold } from '@bus/test/factories/tickets';
+import { createTrip } from '@bus/test/factories/network';
+import { createSoldTicket, requestHold } from '@bus/test/factories/tickets';
 import { setUpTestServer } from '@bus/test/server/set-up-test-server';
 
 setUpTestServer();
@@ -87,4 +89,16 @@ test('boarding cannot start at a stop that is marked departed', async () => {
   await markDeparted(company, trip);
 
   expect((await requestBoardingStart(company.agent, trip)).body.code).toBe('TRIP_DEPARTED');
+});
+
+test('at a boarding stop past its expected time, the cancel rule for 0 hours applies', async () => {
+  const company = await createTestCompany({ cancelRules: [{ minHoursBeforeDeparture: 0, feePercent: 50 }] });
+  const trip = await createTrip(company, { hoursUntilDeparture: 1 });
+  const ticket = await createSoldTicket(company, { trip });
+  await startBoarding(company, trip);
+  await advanceClock({ hours: 2 });
+
+  const response = await company.agent.post(`/v1/tickets/${ticket.id}/cancel`);
+
+  expect(response.body.refunds).toMatchObject([{ feeCents: 25_000 }]);
 });

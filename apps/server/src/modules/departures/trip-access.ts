@@ -2,6 +2,7 @@ import { type Actor, ANY_STOP_BOARDING_PERMISSIONS } from '@bus/contract';
 import type { ActorTransactionContext } from '../../context';
 import { AppError, createValidationError } from '../../errors';
 import { hasPermission } from '../identity/actor';
+import { hasDeparted } from '../trips/departure-rules';
 import { lockTrip } from '../trips/lock-trip';
 import { getTripRecord, type TripRecord, type TripStopRecord } from '../trips/queries';
 
@@ -12,6 +13,12 @@ export async function lockActiveTrip(context: ActorTransactionContext, tripId: s
   const trip = await getTripRecord(context.db, companyId, tripId);
   if (trip.cancelledAt !== null) throw new AppError('TRIP_CANCELLED', `Trip (${tripId}) is cancelled`);
   return trip;
+}
+
+export function assertTripUnfinished(trip: TripRecord, now: Date): void {
+  if (trip.stops.every((stop) => hasDeparted(stop, now))) {
+    throw new AppError('TRIP_DEPARTED', `Trip (${trip.id}) has reached its last stop`);
+  }
 }
 
 /** `field` is the request field that the validation error names. */

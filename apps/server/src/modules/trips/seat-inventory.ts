@@ -132,3 +132,25 @@ export async function releaseBlockedSeats(
     .where((eb) => eb('seatNumber', '=', eb.fn.any(eb.val(seatNumbers))))
     .execute();
 }
+
+export function listOccupiedLegs(
+  db: Database,
+  tripId: string,
+  now: Date,
+): Promise<{ seatNumber: string; legIndex: number }[]> {
+  return db
+    .selectFrom('seatInventory')
+    .select(['seatNumber', 'legIndex'])
+    .where('tripId', '=', tripId)
+    .where(isLegOccupied(now))
+    .execute();
+}
+
+/** Deletes the rows of every other seat, which would otherwise count as occupied after a layout change. */
+export async function deleteSeatsExcept(db: Database, tripId: string, seatNumbers: string[]): Promise<void> {
+  await db
+    .deleteFrom('seatInventory')
+    .where('tripId', '=', tripId)
+    .where((eb) => eb.not(eb('seatNumber', '=', eb.fn.any(eb.val(seatNumbers)))))
+    .execute();
+}

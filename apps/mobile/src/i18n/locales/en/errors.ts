@@ -39,6 +39,9 @@ export const errors = {
   // Trips
   TRIP_DEPARTED: 'The coach has already left this stop.',
   TRIP_CANCELLED: 'This trip is cancelled.',
+  DELAY_OUT_OF_ORDER:
+    'The coach would reach this stop before the previous one. Change that stop’s delay first.',
+  SEAT_ASSIGNMENT_REQUIRED: 'Some passengers still need a seat on the new coach.',
 
   // Tickets
   SEAT_TAKEN: 'Seat just taken. Pick another seat.',

@@ -1,10 +1,14 @@
 import { balances } from './balances';
 import { accounts } from './accounts';
+import { boarding } from './boarding';
 import { checkout } from './checkout';
 import { common } from './common';
+import { costs } from './costs';
 import { dashboard } from './dashboard';
 import { dateRange } from './date-range';
 import { deposits } from './deposits';
+import { departures } from './departures';
+import { disruptions } from './disruptions';
 import { errors } from './errors';
 import { navigation } from './navigation';
 import { network } from './network';
@@ -25,11 +29,15 @@ import { tripSearch } from './trip-search';
 export const en = {
   balances,
   accounts,
+  boarding,
   checkout,
   common,
+  costs,
   dashboard,
   dateRange,
   deposits,
+  departures,
+  disruptions,
   errors,
   navigation,
   network,

@@ -1,8 +1,8 @@
 import type { DepartureCost, TripCosts } from '@bus/contract';
-import { sql } from 'kysely';
 import type { ActorContext } from '../../../context';
 import type { Database } from '../../../db/schema';
 import { formatTimestamp } from '../../../values/business-time';
+import { REPORT_AGGREGATES } from '../../ledger/aggregates';
 import { getTripRecord } from '../../trips/queries';
 
 function selectCosts(db: Database, companyId: string) {
@@ -21,15 +21,13 @@ export async function getCost({ db, actor }: ActorContext, costId: string): Prom
   return { ...row, createdAt: formatTimestamp(row.createdAt, actor.company.timezone) };
 }
 
-async function getNetSalesCents(db: Database, companyId: string, tripId: string): Promise<number> {
-  const { netSalesCents } = await db
+function getTripTotals(db: Database, companyId: string, tripId: string): Promise<TripCosts['totals']> {
+  return db
     .selectFrom('ledgerEntry')
-    .select(sql<number>`coalesce(sum(amount_cents), 0)`.as('netSalesCents'))
+    .select(REPORT_AGGREGATES)
     .where('companyId', '=', companyId)
     .where('tripId', '=', tripId)
-    .where('type', 'in', ['sale', 'refund', 'transfer'])
     .executeTakeFirstOrThrow();
-  return netSalesCents;
 }
 
 export async function listTripCosts(
@@ -37,15 +35,13 @@ export async function listTripCosts(
   tripId: string,
 ): Promise<TripCosts> {
   const trip = await getTripRecord(db, company.id, tripId);
-  const [rows, netSalesCents] = await Promise.all([
+  const [rows, totals] = await Promise.all([
     selectCosts(db, company.id).where('tripId', '=', trip.id).orderBy('departureCost.id').execute(),
-    getNetSalesCents(db, company.id, trip.id),
+    getTripTotals(db, company.id, trip.id),
   ]);
-
-  const costsCents = rows.reduce((sum, row) => sum + row.amountCents, 0);
   return {
     items: rows.map((row) => ({ ...row, createdAt: formatTimestamp(row.createdAt, company.timezone) })),
     nextCursor: null,
-    totals: { netSalesCents, costsCents, marginCents: netSalesCents - costsCents },
+    totals,
   };
 }

@@ -30,7 +30,12 @@ test("the totals are the trip's sales minus its costs", async () => {
 
   const { totals } = await listCosts(company, trip);
 
-  expect(totals).toEqual({ netSalesCents: 100_000, costsCents: 25_050, marginCents: 74_950 });
+  expect(totals).toEqual({
+    netSalesCents: 100_000,
+    transfersCents: 0,
+    costsCents: 25_050,
+    marginCents: 74_950,
+  });
 });
 
 test("a cost paid from a user's cash is a negative cash entry of that user", async () => {

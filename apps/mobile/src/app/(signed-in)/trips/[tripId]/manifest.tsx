@@ -1,0 +1,4 @@
+import { ManifestScreen } from '../../../../features/boarding/manifest-screens';
+import { guardScreen } from '../../../../features/navigation/guard-screen';
+
+export default guardScreen('manifests.view', ManifestScreen);

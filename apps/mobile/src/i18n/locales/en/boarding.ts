@@ -1,0 +1,62 @@
+export const boarding = {
+  manifest: 'Manifest',
+  list: 'Boarding list',
+  progress: '<figure>{{boardedCount}}</figure> of {{passengerCount}} boarded here',
+  changeStop: 'Change stop',
+  chooseStop: 'Boarding point',
+  passengerCount_one: '{{count}} passenger',
+  passengerCount_other: '{{count}} passengers',
+  destination: 'to {{stopName}}',
+  passengerLabel: 'Seat {{seatNumber}}, {{name}}, {{status}}',
+  statuses: { boarded: 'Boarded', sold: 'Sold', booked: 'Unpaid' },
+  tapHelp: 'Tap a passenger to mark them as boarded.',
+  emptyTitle: 'No passengers yet',
+  emptyMessage: 'Sold and booked seats appear here.',
+  start: 'Start boarding',
+  started: 'Boarding started at {{stopName}}.',
+  depart: {
+    action: 'Mark departed',
+    title: 'Has the coach left {{stopName}}?',
+    message:
+      'Sales, cancellations and reschedules close for this stop and those before it. This can’t be undone.',
+    missing_one: '{{count}} passenger hasn’t boarded.',
+    missing_other: '{{count}} passengers haven’t boarded.',
+    confirm: 'Yes, mark departed',
+    cancel: 'Not yet',
+    done: 'Departed from {{stopName}}.',
+  },
+  passenger: {
+    subtitle: 'Seat {{seatNumber}} · PNR {{pnr}}',
+    boarded: 'This passenger has boarded.',
+    unpaid: 'This booking isn’t paid. Take the payment before they board.',
+    undo: 'Mark as not boarded',
+  },
+  openTicket: 'Open ticket',
+  scan: {
+    action: 'Scan',
+    title: 'Scan tickets',
+    help: 'Point the camera at the QR code on the ticket.',
+    alternative: 'Tap names in the list instead',
+  },
+  outcomes: {
+    boarded: { title: 'Boarded', message: '{{seats}} · {{name}} · to {{droppingStopName}}' },
+    already_boarded: {
+      title: 'Already boarded',
+      message: 'The ticket for {{seats}} ({{name}}) was used before.',
+    },
+    unpaid: { title: 'Not paid', message: 'Collect {{fare}} for {{seats}} before they board.' },
+    wrong_stop: {
+      title: 'Wrong boarding point',
+      message: 'This ticket boards at {{boardingStopName}}, {{departure}}.',
+    },
+    wrong_trip: {
+      title: 'Wrong trip',
+      message: 'This ticket is for {{routeName}}, {{departure}}, coach {{coachNumber}}.',
+    },
+    cancelled: {
+      title: 'Ticket cancelled',
+      message: 'It was cancelled, refunded or replaced, and isn’t valid for travel.',
+    },
+    not_found: { title: 'Ticket not found', message: 'This code isn’t one of your company’s tickets.' },
+  },
+};

@@ -1,0 +1,18 @@
+export const departures = {
+  title: 'Departures',
+  stop: 'Leaving from',
+  allTrips: 'All trips',
+  chooseStop: 'Choose a stop',
+  emptyTitle: 'No departures on this day',
+  emptyMessage: 'Trips appear here once they are scheduled.',
+  nextDay: 'Show {{date}}',
+  load: '{{passengerCount}} of {{seatCount}} seats',
+  statuses: { scheduled: 'On time', boarding: 'Boarding', departed: 'Departed', cancelled: 'Cancelled' },
+  arrived: 'Arrived',
+  trip: 'Trip',
+  stops: 'Stops',
+  cancelled: 'This trip is cancelled: {{reason}}',
+  stopRange: '{{from}} to {{to}}',
+  call: 'Call {{name}}',
+  cannotCall: 'This device can’t make calls. The number is {{phone}}.',
+};
