@@ -116,12 +116,13 @@ export function CancellationSheet({ ticket, mode, onClose }: CancellationSheetPr
           {isFeeWaived && (
             <FormTextField name="feeWaiverReason" label={t('refunds.waiverReason')} autoFocus />
           )}
-          {payout ? (
+          {payout && (
             <PayoutFields
               methods={quote.payoutOptions.map((option) => option.method)}
               method={payout.method}
             />
-          ) : (
+          )}
+          {!payout && !quote.requiresApproval && (
             <Text variant="detail" color="secondaryText">
               {t(quote.refundCents > 0 ? 'refunds.staysDue' : 'refunds.nothingDue')}
             </Text>

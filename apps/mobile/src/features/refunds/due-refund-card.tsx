@@ -85,7 +85,7 @@ export function DueRefundCard({ refund, title, link }: DueRefundCardProps): Reac
           {refund.canApprove && (
             <Button
               isFlexible
-              variant={refund.isAwaitingApproval ? 'tinted' : 'plain'}
+              variant="tinted"
               label={t('refunds.approve')}
               onPress={() => setOpenSheet('approval')}
             />

@@ -37,7 +37,7 @@ export function DueRefundsScreen(): ReactNode {
           // The key keeps a recycled row from showing an open sheet for another refund.
           <DueRefundCard
             key={refund.id}
-            refund={refund}
+            refund={{ ...refund, canApprove: refund.canApprove && refund.isAwaitingApproval }}
             title={refund.passengerName ?? t('refunds.due')}
             link={
               <LinkButton

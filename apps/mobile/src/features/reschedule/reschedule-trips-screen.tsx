@@ -31,6 +31,10 @@ function RescheduleTrips({ ticket }: { ticket: Ticket }): ReactNode {
     destinationStopId: ticket.droppingStopId,
     date,
   });
+  const fare = t('checkout.fare', {
+    count: ticket.seatNumbers.length,
+    fare: formatMoney(ticket.seatFareCents),
+  });
   const offers = query.currentData?.items ?? [];
 
   return (
@@ -49,11 +53,8 @@ function RescheduleTrips({ ticket }: { ticket: Ticket }): ReactNode {
           <>
             <ListRow
               leading={<IconTile icon={CalendarSync} />}
-              title={t('reschedule.current', { time: formatDateTime(ticket.departAt, today) })}
-              subtitle={t('checkout.fare', {
-                count: ticket.seatNumbers.length,
-                fare: formatMoney(ticket.seatFareCents),
-              })}
+              title={formatDateTime(ticket.departAt, today)}
+              subtitle={`${t('reschedule.oldTrip')} · ${fare}`}
             />
             <SectionHeader title={t('reschedule.chooseTrip')} />
             <DateStrip date={date} minDate={today} onChange={setChosenDate} />

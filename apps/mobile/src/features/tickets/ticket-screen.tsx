@@ -8,6 +8,9 @@ import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Screen, ScreenContent } from '../../ui/screen';
+import { PrintRefundReceiptButton } from '../printing/print-document-buttons';
+import { PrintTicketButton } from '../printing/print-ticket-button';
+import { ShareTicketButton } from '../printing/share-ticket-button';
 import { DueRefundCard } from '../refunds/due-refund-card';
 import { SaleBanner } from './sale-banner';
 import { TicketActions } from './ticket-actions';
@@ -19,35 +22,48 @@ import { useGetTicketQuery } from './tickets-api';
 
 const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
 
+/** `changeCents` or `chargedCents` is set only directly after the ticket was sold, booked or reissued. */
+type TicketParams = { ticketId: string; changeCents?: string; chargedCents?: string };
+
 function TicketFooter({ ticket }: { ticket: Ticket }): ReactNode {
   const { t } = useTranslation();
+  const { changeCents, chargedCents } = useLocalSearchParams<TicketParams>();
+  const canSell = useHasPermission('tickets.sell');
   const isSellable = ticket.allowedActions.includes('sell');
+  const isPrintable = ticket.allowedActions.includes('print');
   return (
-    <Row>
-      <Button
-        variant={isSellable ? 'tinted' : 'filled'}
-        isFlexible={!isSellable}
-        label={t('tickets.newSale')}
-        onPress={() => router.dismissTo('/sell')}
-      />
+    <>
+      <Row>
+        {canSell && (
+          <Button
+            variant={isSellable || isPrintable ? 'tinted' : 'filled'}
+            isFlexible={isSellable || !isPrintable}
+            label={t('tickets.newSale')}
+            onPress={() => router.dismissTo('/sell')}
+          />
+        )}
+        {isPrintable && (
+          <PrintTicketButton
+            isFlexible
+            variant={isSellable ? 'tinted' : 'filled'}
+            ticket={ticket}
+            isNewlyIssued={changeCents !== undefined || chargedCents !== undefined}
+          />
+        )}
+      </Row>
       {isSellable && (
         <Button
-          isFlexible
-          label={ticket.status === 'booked' ? t('tickets.confirmSale') : t('seatMap.resume')}
+          label={t(ticket.status === 'booked' ? 'tickets.confirmSale' : 'seatMap.resume')}
           onPress={() => router.replace(`/tickets/${ticket.id}/checkout`)}
         />
       )}
-    </Row>
+    </>
   );
 }
 
-/** `changeCents` or `chargedCents` is a route parameter only directly after a sale. */
 function SaleOutcome({ ticket }: { ticket: Ticket }): ReactNode {
   const { t } = useTranslation();
-  const { changeCents, chargedCents } = useLocalSearchParams<{
-    changeCents?: string;
-    chargedCents?: string;
-  }>();
+  const { changeCents, chargedCents } = useLocalSearchParams<TicketParams>();
   const hasCancelledSeat = ticket.passengers.some((passenger) => passenger.isCancelled);
   if (ticket.status !== 'sold' || hasCancelledSeat) return null;
 
@@ -65,15 +81,17 @@ function SaleOutcome({ ticket }: { ticket: Ticket }): ReactNode {
 
 export function TicketScreen(): ReactNode {
   const { t } = useTranslation();
-  const { ticketId } = useLocalSearchParams<{ ticketId: string }>();
+  const { ticketId } = useLocalSearchParams<TicketParams>();
   const canSell = useHasPermission('tickets.sell');
   const query = useGetTicketQuery(ticketId, usePolling(REFRESH_INTERVAL_MS));
+  const isPrintable = query.currentData?.allowedActions.includes('print');
 
   return (
     <Screen
       title={t('tickets.title')}
       subtitle={query.currentData?.routeName}
-      footer={canSell && query.currentData && <TicketFooter ticket={query.currentData} />}
+      headerAccessory={isPrintable && <ShareTicketButton ticketId={ticketId} />}
+      footer={(canSell || isPrintable) && query.currentData && <TicketFooter ticket={query.currentData} />}
     >
       <ScreenContent onRefresh={query.refetch}>
         <QueryView query={query}>
@@ -90,6 +108,7 @@ export function TicketScreen(): ReactNode {
               <TicketCard ticket={ticket} />
               <TicketActions ticket={ticket} />
               <TicketPayments ticket={ticket} />
+              {ticket.refunds.length > 0 && <PrintRefundReceiptButton ticketId={ticketId} />}
               <TicketHistory ticket={ticket} />
             </>
           )}

@@ -1,4 +1,5 @@
 import type { Company } from '@bus/contract';
+import { sql } from 'kysely';
 import type { Database } from '../../db/schema';
 import { calculatePercentage } from '../../values/percentage';
 import { insertLedgerEntries } from '../ledger/entries';
@@ -33,7 +34,7 @@ export async function reconcileCommission(
     .selectFrom('ledgerEntry')
     .select('amountCents')
     .where('ticketId', '=', ticketId)
-    .where('type', '=', 'commission')
+    .where('type', '=', sql.lit('commission'))
     .execute();
 
   const amountCents = earnedCents - sumAmountCents(entries);

@@ -33,8 +33,9 @@ export function listAllowedActions(
 
   const canCancel =
     hasPermission(actor, 'tickets.cancel') && listCancellableSeatNumbers(ticket, now).length > 0;
+  // A reschedule starts with a hold, which needs tickets.sell.
   const canReschedule =
-    hasPermission(actor, 'tickets.reschedule') && findRescheduleRestriction(ticket, now) === null;
+    isSeller && hasPermission(actor, 'tickets.reschedule') && findRescheduleRestriction(ticket, now) === null;
   if (hasPermission(actor, 'tickets.print')) actions.push('print');
   if (canCancel) actions.push('cancel');
   if (canCancel && status === 'sold') actions.push('refund');

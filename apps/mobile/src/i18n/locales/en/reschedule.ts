@@ -1,6 +1,5 @@
 export const reschedule = {
   title: 'Reschedule',
-  current: 'Now: {{time}}',
   chooseTrip: 'Choose the new trip',
   noTripsTitle: 'No other trips on this day',
   noTripsMessage: 'A ticket can only move to another trip on the same route.',

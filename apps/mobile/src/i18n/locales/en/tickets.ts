@@ -14,7 +14,7 @@ export const tickets = {
   chargePending: 'A QR payment is still waiting.',
   showCode: 'Show code',
   confirmSale: 'Confirm sale',
-  payBy: 'Not paid yet. Booking expires: {{time}}.',
+  payBy: 'Unpaid. Expires: {{time}}.',
   toPay: 'To pay',
   disrupted: 'This trip is cancelled. Refund the ticket in full, or reschedule it at no extra cost.',
   replaced: 'This ticket was replaced.',

@@ -1,0 +1,19 @@
+import { createTestCompany } from '../factories/companies';
+import { createSoldTicket } from '../factories/tickets';
+import { renderApp } from './render-app';
+
+export function renderTicket(client, ticket, subpath = '') {
+  return renderApp({ client, url: `/tickets/${ticket.id}${subpath}` });
+}
+
+/**
+ * Opens a new ticket of 500.00 a seat, in a company whose only cancel rule is 10% from 24 hours.
+ * Takes the options of `createSoldTicket`, the `role` that opens it, and `agent` fields.
+ */
+export async function renderSoldTicket({ role = 'agent', agent, ...options } = {}) {
+  const cancelRules = [{ minHoursBeforeDeparture: 24, feePercent: 10 }];
+  const company = await createTestCompany({ fareCents: 50_000, cancelRules, agent });
+  const ticket = await createSoldTicket(company, options);
+  await renderTicket(company[role], ticket);
+  return { company, ticket };
+}
