@@ -9,7 +9,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 // A server module imports only from the layers after its own.
 const MODULE_LAYERS = [
   ['printing'],
-  ['departures', 'deposits', 'reports', 'setup'],
+  ['departures', 'deposits', 'offline', 'reports', 'setup'],
   ['charges'],
   ['reschedules'],
   ['sales', 'refunds'],

@@ -5,6 +5,8 @@ import { Platform } from 'react-native';
 import { connectivity } from './src/adapters/connectivity';
 import { createFileSharing } from './src/adapters/file-sharing';
 import { haptics } from './src/adapters/haptics';
+import { createEncryptedDatabaseFile } from './src/adapters/offline-cache/encrypted-database-file';
+import { createSqlOfflineCache } from './src/adapters/offline-cache/sql-offline-cache';
 import { blePrinterTransport } from './src/adapters/printer/ble-printer-transport';
 import { classicPrinterTransport } from './src/adapters/printer/classic-printer-transport';
 import { qrScanner } from './src/adapters/qr-scanner';
@@ -25,6 +27,7 @@ const services: Services = {
   connectivity,
   fileSharing: createFileSharing(),
   haptics,
+  offlineCache: createSqlOfflineCache(createEncryptedDatabaseFile(secureStore)),
   printerTransport: Platform.OS === 'ios' ? blePrinterTransport : classicPrinterTransport,
   qrScanner,
 };

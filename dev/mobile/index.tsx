@@ -6,6 +6,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { createFakeDevice } from './src/fake-device';
 import { browserFileSharing } from './src/fake-file-sharing';
+import { createFakeOfflineCache } from './src/fake-offline-cache';
 import { FakePrinterLayout } from './src/printer/fake-printer-layout';
 
 const DEV_SERVER_PORT = 3000;
@@ -32,6 +33,7 @@ const services: Services = {
   // Unlike the in-memory fakes, AsyncStorage survives a reload.
   secureStore: AsyncStorage,
   keyValueStore: AsyncStorage,
+  offlineCache: createFakeOfflineCache(AsyncStorage),
   fileSharing: Platform.OS === 'web' ? browserFileSharing : device.fileSharing,
 };
 

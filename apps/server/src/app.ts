@@ -12,6 +12,7 @@ import { registerDepartureEndpoints } from './modules/departures/endpoints';
 import { registerDepositEndpoints } from './modules/deposits/endpoints';
 import { registerIdentityEndpoints } from './modules/identity/endpoints';
 import { registerNotificationEndpoints } from './modules/notifications/endpoints';
+import { registerOfflineEndpoints } from './modules/offline/endpoints';
 import { registerRefundEndpoints } from './modules/refunds/endpoints';
 import { registerPrintingEndpoints } from './modules/printing/endpoints';
 import { registerReportEndpoints } from './modules/reports/endpoints';
@@ -34,6 +35,7 @@ async function registerModuleEndpoints(api: Api): Promise<void> {
   registerIdempotencyEndpoints(api);
   registerIdentityEndpoints(api);
   registerNotificationEndpoints(api);
+  registerOfflineEndpoints(api);
   registerRefundEndpoints(api);
   registerPrintingEndpoints(api);
   registerReportEndpoints(api);

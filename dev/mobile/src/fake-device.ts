@@ -3,6 +3,7 @@ import { createFakeConnectivity, type FakeConnectivity } from './fake-connectivi
 import { createFakeFileSharing, type FakeFileSharing } from './fake-file-sharing';
 import { createFakeHaptics, type FakeHaptics } from './fake-haptics';
 import { createFakeKeyValueStore } from './fake-key-value-store';
+import { createFakeOfflineCache } from './fake-offline-cache';
 import { createFakeQrScanner, type FakeQrScanner } from './fake-qr-scanner';
 import { createFakePrinterTransport, type FakePrinterTransport } from './printer/fake-printer-transport';
 
@@ -24,6 +25,7 @@ export function createFakeDevice(): FakeDevice {
     fileSharing: createFakeFileSharing(),
     haptics: createFakeHaptics(),
     printerTransport: createFakePrinterTransport(),
+    offlineCache: createFakeOfflineCache(createFakeKeyValueStore()),
     qrScanner: createFakeQrScanner(),
   };
 }

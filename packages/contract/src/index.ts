@@ -15,6 +15,7 @@ export * from './schemas/disruptions';
 export * from './schemas/deposits';
 export * from './schemas/identity';
 export * from './schemas/notifications';
+export * from './schemas/offline';
 export * from './schemas/payments';
 export * from './schemas/printing';
 export * from './schemas/record-in-use';

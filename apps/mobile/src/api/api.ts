@@ -1,6 +1,7 @@
 import type { Page } from '@bus/contract';
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { ApiError } from './api-error';
+import { sendWithCache } from './offline/send-with-cache';
 import { type IdempotencyOptions, sendIdempotentRequest } from './send-idempotent-request';
 import { type ApiRequest, type ApiResult, sendRequest } from './send-request';
 
@@ -14,7 +15,7 @@ const sendEndpointRequest: BaseQueryFn<EndpointRequest, unknown, ApiError> = (
   { dispatch },
 ) => {
   const thunk = idempotency ? sendIdempotentRequest(request, idempotency) : sendRequest(request);
-  return dispatch<Promise<ApiResult>>(thunk);
+  return dispatch<Promise<ApiResult>>(sendWithCache(request, thunk));
 };
 
 /** Each feature injects its endpoints. A query provides the tags of the data that it shows. */

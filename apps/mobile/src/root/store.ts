@@ -35,7 +35,7 @@ export function createAppStore(services: Services): AppStore {
     actionCreator: sessionEnded,
     effect: async (_action, { dispatch }) => {
       dispatch(api.util.resetApiState());
-      await dispatch(eraseStoredSession());
+      await Promise.all([dispatch(eraseStoredSession()), services.offlineCache.eraseStore()]);
     },
   });
 

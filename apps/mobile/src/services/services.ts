@@ -4,6 +4,7 @@ import type { FileSharing } from './file-sharing';
 import type { Haptics } from './haptics';
 import type { KeyValueStore } from './key-value-store';
 import type { PrinterTransport } from './printer-transport';
+import type { OfflineCache } from './offline-cache';
 import type { QrScanner } from './qr-scanner';
 
 /** What an entry point builds and passes to the app. */
@@ -18,6 +19,7 @@ export interface Services {
   fileSharing: FileSharing;
   haptics: Haptics;
   printerTransport: PrinterTransport;
+  offlineCache: OfflineCache;
   qrScanner: QrScanner;
 }
 

@@ -2,6 +2,7 @@ import type { Page } from '@bus/contract';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useDataTimeReport } from './data-time';
 import { Column } from './layout';
 import { QueryFallback, type QueryState } from './query-view';
 import { SCREEN_PADDING_STYLE } from './screen';
@@ -78,6 +79,7 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   ...props
 }: PagedListProps<Item>): ReactNode {
+  useDataTimeReport(query);
   const pages = query.currentData?.pages;
   const canLoadMore = query.hasNextPage && !query.isFetching && query.error === undefined;
   const nextPageQuery = { ...query, refetch: query.fetchNextPage };

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { convertToApiError } from '../api/api-error';
 import { LinkButton } from './button';
+import { useDataTimeReport } from './data-time';
 import { ErrorState } from './empty-state';
 import { Notice } from './notice';
 import { CardsSkeleton } from './skeleton';
@@ -10,6 +11,7 @@ import { CardsSkeleton } from './skeleton';
 export interface QueryState<Data> {
   currentData?: Data;
   error?: unknown;
+  fulfilledTimeStamp?: number;
   isFetching: boolean;
   refetch: () => unknown;
 }
@@ -35,6 +37,7 @@ interface QueryViewProps<Data> {
 /** Shows a query's loading state, error or data. A refresh keeps the data on screen, even when it fails. */
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
   const { t } = useTranslation();
+  useDataTimeReport(query);
   if (query.currentData === undefined) return <QueryFallback query={query} skeleton={skeleton} />;
   // StatusBanner already reports a lost connection.
   const hasRefreshFailed =

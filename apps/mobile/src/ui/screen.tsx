@@ -5,6 +5,7 @@ import { View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { DataTimeProvider } from './data-time';
 import { Column, Row } from './layout';
 import { goBack } from './navigation';
 import { StatusBanner } from './status-banner';
@@ -66,10 +67,12 @@ export function Screen({ footer, children, ...headerProps }: ScreenProps): React
       ]}
     >
       <ScreenHeader {...headerProps} />
-      <StatusBanner />
-      <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>
-        <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
-      </View>
+      <DataTimeProvider>
+        <StatusBanner />
+        <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>
+          <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
+        </View>
+      </DataTimeProvider>
       {footer ? (
         <KeyboardStickyView
           offset={{ opened: bottomInset }}

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -7,12 +8,20 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsOnline } from '../state/connection-slice';
 import { type CoreState, findPendingRequest } from '../state/core-state';
+import { useOldestDataTimeMs } from './data-time';
+import { DataTimeLabel } from './data-time-label';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 import { CONTENT_WIDTH_STYLE, createStyles, SPACING } from './theme';
 
-function Banner({ icon, message }: { icon: LucideIcon; message: string }): ReactNode {
+interface BannerProps {
+  icon: LucideIcon;
+  message: string;
+  accessory?: ReactNode;
+}
+
+function Banner({ icon, message, accessory }: BannerProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.banner}>
@@ -21,19 +30,25 @@ function Banner({ icon, message }: { icon: LucideIcon; message: string }): React
         <Text role="alert" aria-live="polite" variant="detailStrong" color="warning" isFlexible>
           {message}
         </Text>
+        {accessory}
       </Row>
     </View>
   );
 }
 
-/** Says that the app is offline, or that it is still checking a request whose response was lost. */
+/** Says that the app is offline, how old the screen's data is, and that a lost response is still being checked. */
 export function StatusBanner(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
   const detachedRequest = useSelector((state: CoreState) => findPendingRequest(state, ['detached']));
+  const dataTimeMs = useOldestDataTimeMs();
+  const dataTimeLabel = dataTimeMs !== null && <DataTimeLabel timeMs={dataTimeMs} />;
   return (
     <>
-      {!isOnline && <Banner icon={WifiOff} message={t('common.offline')} />}
+      {!isOnline && <Banner icon={WifiOff} message={t('common.offline')} accessory={dataTimeLabel} />}
+      {isOnline && dataTimeLabel && (
+        <Banner icon={CloudAlert} message={t('common.cachedData')} accessory={dataTimeLabel} />
+      )}
       {detachedRequest && (
         <Banner icon={RefreshCw} message={t(`pendingRequests.${detachedRequest.kind}.checking`)} />
       )}

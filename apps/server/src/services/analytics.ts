@@ -1,4 +1,4 @@
-import type { PaymentMethod } from '@bus/contract';
+import type { PaymentMethod, PrintFailureInput } from '@bus/contract';
 
 /** The staff member that an event is attributed to. */
 interface EventSource {
@@ -25,10 +25,8 @@ interface RefundDoneEvent extends EventSource {
   feeCents: number;
 }
 
-interface PrintFailedEvent extends EventSource {
+interface PrintFailedEvent extends EventSource, Pick<PrintFailureInput, 'reason' | 'printerKind'> {
   name: 'print_failed';
-  reason: 'bluetooth_off' | 'not_found' | 'out_of_paper' | 'permission_denied' | 'write_failed';
-  printerKind: 'bluetooth' | 'terminal';
 }
 
 /** Apart from its source, an event has only numbers and enumerated values, so it cannot hold passenger data. */

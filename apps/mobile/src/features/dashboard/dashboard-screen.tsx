@@ -10,6 +10,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePolling } from '../../api/use-polling';
 import { useActor, useHasPermission } from '../../state/use-actor';
+import { DataTimeProvider } from '../../ui/data-time';
 import { IconTile } from '../../ui/icon';
 import { Card, Column, Row } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
@@ -93,20 +94,22 @@ export function DashboardScreen(): ReactNode {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="light" />}
-      <StatusBanner />
-      <ScrollView style={styles.scrollView} refreshControl={useRefreshControl(query.refetch)}>
-        <View style={styles.hero}>
-          <Column gap="sm" style={styles.column}>
-            <DashboardHeader scope={scope} onScopeChange={canViewAll ? setPreferredScope : undefined} />
-            <SalesSummary scope={scope} dashboard={query.currentData} isLoading={query.isFetching} />
+      <DataTimeProvider>
+        <StatusBanner />
+        <ScrollView style={styles.scrollView} refreshControl={useRefreshControl(query.refetch)}>
+          <View style={styles.hero}>
+            <Column gap="sm" style={styles.column}>
+              <DashboardHeader scope={scope} onScopeChange={canViewAll ? setPreferredScope : undefined} />
+              <SalesSummary scope={scope} dashboard={query.currentData} isLoading={query.isFetching} />
+            </Column>
+          </View>
+          <Column gap="md" style={[styles.column, styles.content]}>
+            <Shortcuts />
+            <UnfinishedSetup />
+            <QueryView query={query}>{(dashboard) => <DashboardDetails dashboard={dashboard} />}</QueryView>
           </Column>
-        </View>
-        <Column gap="md" style={[styles.column, styles.content]}>
-          <Shortcuts />
-          <UnfinishedSetup />
-          <QueryView query={query}>{(dashboard) => <DashboardDetails dashboard={dashboard} />}</QueryView>
-        </Column>
-      </ScrollView>
+        </ScrollView>
+      </DataTimeProvider>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTicketSync } from '../../api/offline/use-ticket-sync';
 import { PendingRequestMonitor } from '../pending-requests/pending-request-monitor';
 import { InactivityBoundary } from '../session/inactivity-boundary';
 import { useActorRefresh } from '../session/use-actor-refresh';
@@ -6,6 +7,7 @@ import { ScreenStack } from './screen-stack';
 
 export function SignedInLayout(): ReactNode {
   useActorRefresh();
+  useTicketSync();
   return (
     <InactivityBoundary>
       <ScreenStack />
