@@ -9,6 +9,7 @@ import { createEncryptedDatabaseFile } from './src/adapters/offline-cache/encryp
 import { createSqlOfflineCache } from './src/adapters/offline-cache/sql-offline-cache';
 import { blePrinterTransport } from './src/adapters/printer/ble-printer-transport';
 import { classicPrinterTransport } from './src/adapters/printer/classic-printer-transport';
+import { createPush } from './src/adapters/push';
 import { qrScanner } from './src/adapters/qr-scanner';
 import { secureStore } from './src/adapters/secure-store';
 import { App } from './src/root/app';
@@ -21,6 +22,7 @@ if (typeof apiUrl !== 'string')
 const services: Services = {
   apiUrl,
   fetch: (request) => fetch(request),
+  createWebSocket: (url) => new WebSocket(url),
   createRandomId: randomUUID,
   secureStore,
   keyValueStore: AsyncStorage,
@@ -29,6 +31,7 @@ const services: Services = {
   haptics,
   offlineCache: createSqlOfflineCache(createEncryptedDatabaseFile(secureStore)),
   printerTransport: Platform.OS === 'ios' ? blePrinterTransport : classicPrinterTransport,
+  push: createPush(),
   qrScanner,
 };
 

@@ -20,16 +20,19 @@ function getApiUrl(): string {
 }
 
 const device = createFakeDevice();
+device.push.setStatus('granted');
 
 if (Platform.OS === 'web') {
   window.addEventListener('online', () => device.connectivity.setHasNetwork(true));
   window.addEventListener('offline', () => device.connectivity.setHasNetwork(false));
+  if (new URLSearchParams(window.location.search).has('denyPush')) device.push.setStatus('denied');
 }
 
 const services: Services = {
   ...device,
   apiUrl: getApiUrl(),
   fetch: (request) => fetch(request),
+  createWebSocket: (url) => new WebSocket(url),
   // Unlike the in-memory fakes, AsyncStorage survives a reload.
   secureStore: AsyncStorage,
   keyValueStore: AsyncStorage,

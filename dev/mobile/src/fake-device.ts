@@ -4,15 +4,17 @@ import { createFakeFileSharing, type FakeFileSharing } from './fake-file-sharing
 import { createFakeHaptics, type FakeHaptics } from './fake-haptics';
 import { createFakeKeyValueStore } from './fake-key-value-store';
 import { createFakeOfflineCache } from './fake-offline-cache';
+import { createFakePush, type FakePush } from './fake-push';
 import { createFakeQrScanner, type FakeQrScanner } from './fake-qr-scanner';
 import { createFakePrinterTransport, type FakePrinterTransport } from './printer/fake-printer-transport';
 
 /** A fake for every device service. */
-export interface FakeDevice extends Omit<Services, 'apiUrl' | 'fetch'> {
+export interface FakeDevice extends Omit<Services, 'apiUrl' | 'fetch' | 'createWebSocket'> {
   connectivity: FakeConnectivity;
   fileSharing: FakeFileSharing;
   haptics: FakeHaptics;
   printerTransport: FakePrinterTransport;
+  push: FakePush;
   qrScanner: FakeQrScanner;
 }
 
@@ -26,6 +28,7 @@ export function createFakeDevice(): FakeDevice {
     haptics: createFakeHaptics(),
     printerTransport: createFakePrinterTransport(),
     offlineCache: createFakeOfflineCache(createFakeKeyValueStore()),
+    push: createFakePush(),
     qrScanner: createFakeQrScanner(),
   };
 }

@@ -5,12 +5,14 @@ import type { Haptics } from './haptics';
 import type { KeyValueStore } from './key-value-store';
 import type { PrinterTransport } from './printer-transport';
 import type { OfflineCache } from './offline-cache';
+import type { Push } from './push';
 import type { QrScanner } from './qr-scanner';
 
 /** What an entry point builds and passes to the app. */
 export interface Services {
   apiUrl: string;
   fetch: (request: Request) => Promise<Response>;
+  createWebSocket: (url: string) => WebSocket;
   createRandomId: () => string;
   /** Encrypted by the system's keystore. It holds the session. */
   secureStore: KeyValueStore;
@@ -20,6 +22,7 @@ export interface Services {
   haptics: Haptics;
   printerTransport: PrinterTransport;
   offlineCache: OfflineCache;
+  push: Push;
   qrScanner: QrScanner;
 }
 

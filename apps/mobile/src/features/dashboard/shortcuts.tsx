@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
 import BusFront from 'lucide-react-native/icons/bus-front';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Search from 'lucide-react-native/icons/search';
@@ -12,6 +13,7 @@ import { Card } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createStyles, RADII, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { UnreadBadge } from '../notifications/unread-badge';
 
 interface ShortcutProps {
   icon: LucideIcon;
@@ -43,6 +45,12 @@ export function Shortcuts(): ReactNode {
       {canSell && <Shortcut icon={BusFront} label={t('dashboard.shortcuts.sell')} href="/sell" isPrimary />}
       <Shortcut icon={Search} label={t('dashboard.shortcuts.find')} href="/find" />
       <Shortcut icon={ChartColumn} label={t('dashboard.shortcuts.reports')} href="/reports" />
+      <Shortcut
+        icon={Bell}
+        label={t('dashboard.shortcuts.notifications')}
+        href="/notifications"
+        badge={<UnreadBadge />}
+      />
     </Card>
   );
 }

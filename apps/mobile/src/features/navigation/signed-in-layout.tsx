@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTicketSync } from '../../api/offline/use-ticket-sync';
+import { PushMonitor } from '../notifications/push-monitor';
 import { PendingRequestMonitor } from '../pending-requests/pending-request-monitor';
 import { InactivityBoundary } from '../session/inactivity-boundary';
 import { useActorRefresh } from '../session/use-actor-refresh';
@@ -12,6 +13,7 @@ export function SignedInLayout(): ReactNode {
     <InactivityBoundary>
       <ScreenStack />
       <PendingRequestMonitor />
+      <PushMonitor />
     </InactivityBoundary>
   );
 }

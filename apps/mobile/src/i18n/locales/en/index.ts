@@ -12,6 +12,7 @@ import { disruptions } from './disruptions';
 import { errors } from './errors';
 import { navigation } from './navigation';
 import { network } from './network';
+import { notifications } from './notifications';
 import { pendingRequests } from './pending-requests';
 import { reports } from './reports';
 import { qrPayment } from './qr-payment';
@@ -41,6 +42,7 @@ export const en = {
   errors,
   navigation,
   network,
+  notifications,
   pendingRequests,
   reports,
   qrPayment,
