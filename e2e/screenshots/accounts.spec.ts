@@ -45,9 +45,11 @@ test('new user states', async ({ openApp }) => {
   await fillField(page, 'Username', 'rina');
   await fillField(page, 'Password', NEW_PASSWORD);
   await pressButton(page, 'Role: Agent');
+  await getText(page, 'Supervisor').waitFor();
   await captureScreen(page, 'user--role-picker');
   await pressControl(page, 'radio', /^Supervisor/);
   await pressButton(page, 'Counter: No counter');
+  await getText(page, 'Sayedabad counter').waitFor();
   await captureScreen(page, 'user--counter-picker');
   await pressControl(page, 'radio', /^Sayedabad counter/);
   await stallRequests(page, '**/v1/users');

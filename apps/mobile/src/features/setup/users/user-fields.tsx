@@ -29,7 +29,7 @@ function IdentityCard(): ReactNode {
       />
       <FormTextField
         name="username"
-        nextName={hasPasswordField ? 'password' : 'email'}
+        nextName={hasPasswordField ? 'password' : undefined}
         label={t('session.username')}
         autoCapitalize="none"
         autoComplete="off"
@@ -37,20 +37,11 @@ function IdentityCard(): ReactNode {
       {hasPasswordField && (
         <FormPasswordField
           name="password"
-          nextName="email"
           label={t('session.password')}
           hint={t('accounts.users.passwordHint')}
           autoComplete="off"
         />
       )}
-      <FormTextField
-        name="email"
-        label={t('accounts.users.email')}
-        hint={t('accounts.users.emailHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-      />
     </Card>
   );
 }
@@ -139,8 +130,19 @@ export function UserFields(): ReactNode {
         />
         <FormPercentField
           name="commissionRate"
+          nextName="email"
           label={t('accounts.users.commission')}
           hint={t('accounts.users.commissionHint')}
+        />
+      </Card>
+      <Card>
+        <FormTextField
+          name="email"
+          label={t('accounts.users.email')}
+          hint={t('accounts.users.emailHint')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="off"
         />
       </Card>
     </>

@@ -140,7 +140,7 @@ test('the displayed reset code resets the password', async () => {
   await pressButton('Issue a reset code');
   await pressButton('Issue code');
 
-  const code = (await screen.findByText(/^\d{4} \d{4}$/)).props.children;
+  const code = (await screen.findByText(/^\d{4} \d{4}$/)).children.join('');
   expect((await requestPasswordReset(company, code)).status).toBe(204);
 });
 

@@ -22,7 +22,7 @@ export const accounts = {
     commission: 'Commission',
     commissionHint: 'Their share of each new sale, up to 20%.',
     active: 'Account is active',
-    activeHint: 'Turn this off to sign them out and block sign-in.',
+    activeHint: 'Untick to sign them out and block access.',
     locked: 'This user’s role allows things that yours doesn’t, so you can’t change their account.',
     fieldErrors: {
       displayName: 'Enter a name of 2 to 60 characters.',
