@@ -2,7 +2,7 @@ import { createTestCompany } from '@bus/test/factories/companies';
 import { createSoldTicket } from '@bus/test/factories/tickets';
 import { getText, pressButton } from '../support/actions';
 import { test } from '../support/fixtures';
-import { openPrinterPanel, openTicketWithPrinter, togglePrinterFaults } from '../support/printer';
+import { openTicketWithPrinter, togglePrinterFaults } from '../support/printer';
 import { captureScreen, failRequests } from '../support/screenshots';
 
 const SEAT_NUMBERS = ['A1', 'A2', 'A3', 'A4', 'B1', 'B2', 'B3', 'B4', 'C1', 'C2'];
@@ -95,9 +95,7 @@ test('the paper of a 10-seat ticket in five scripts', async ({ openApp }) => {
   const page = await openTicketWithPrinter(openApp, company.agent, ticket);
   await pressButton(page, 'Print');
 
-  await page.setViewportSize({ width: 448, height: 1800 });
-  await openPrinterPanel(page);
-  await page
-    .getByRole('img', { name: 'Printed paper' })
-    .screenshot({ path: 'screenshots/paper--extreme--light.png' });
+  await page.setViewportSize({ width: 1100, height: 1700 });
+  await page.getByRole('img', { name: 'Printed paper' }).waitFor();
+  await page.screenshot({ path: 'screenshots/paper--extreme--light.png' });
 });

@@ -7,13 +7,9 @@ async function chooseBluetoothPrinter(page) {
   await page.getByRole('button', { name: 'Print test page' }).waitFor();
 }
 
-export function openPrinterPanel(page) {
-  return page.keyboard.press('Alt+KeyP');
-}
-
 /** `labels` name the controls of the fake printer's panel. A page load resets them. */
 export async function togglePrinterFaults(page, ...labels) {
-  await openPrinterPanel(page);
+  await page.keyboard.press('Alt+KeyP');
   for (const label of labels) await pressControl(page, 'checkbox', label);
   await pressButton(page, 'Close panel');
 }

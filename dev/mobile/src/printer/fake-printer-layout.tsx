@@ -2,9 +2,17 @@ import { Button } from '@bus/mobile/src/ui/button';
 import { Chip } from '@bus/mobile/src/ui/choice-group';
 import { Row } from '@bus/mobile/src/ui/layout';
 import { Text } from '@bus/mobile/src/ui/text';
-import { createStyles, SPACING } from '@bus/mobile/src/ui/theme';
+import { SPACING, useColors } from '@bus/mobile/src/ui/theme';
 import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
-import { DevSettings, Modal, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import {
+  DevSettings,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import type { FakePrinterTransport, PrinterFaults } from './fake-printer-transport';
 import { PaperView } from './paper-view';
 
@@ -22,11 +30,11 @@ const FAULT_CONTROLS: { name: keyof PrinterFaults; label: string }[] = [
 ];
 
 function Panel({ transport, onClose }: { transport: FakePrinterTransport; onClose?: () => void }): ReactNode {
-  const styles = useStyles();
+  const colors = useColors();
   const { faults, writes } = useSyncExternalStore(transport.subscribe, transport.getState);
   return (
     <ScrollView
-      style={styles.panel}
+      style={{ backgroundColor: colors.divider }}
       contentContainerStyle={styles.content}
       contentInsetAdjustmentBehavior="always"
     >
@@ -71,7 +79,6 @@ export function FakePrinterLayout({
   transport: FakePrinterTransport;
   children: ReactNode;
 }): ReactNode {
-  const styles = useStyles();
   const isDocked = useWindowDimensions().width >= MIN_DOCKED_WINDOW_WIDTH;
   const [isOpen, setIsOpen] = useState(false);
   useEffect(() => registerShortcut(() => setIsOpen(true)), []);
@@ -92,11 +99,10 @@ export function FakePrinterLayout({
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   window: { flex: 1, flexDirection: 'row' },
   app: { flex: 1 },
   dock: { width: PANEL_WIDTH },
-  panel: { flex: 1, backgroundColor: colors.divider },
   content: {
     width: '100%',
     maxWidth: PANEL_WIDTH,
@@ -104,4 +110,4 @@ const useStyles = createStyles((colors) => ({
     gap: SPACING.md,
     padding: SPACING.lg,
   },
-}));
+});

@@ -41,7 +41,7 @@ export function PaperView({ write }: { write: PrinterWrite }): ReactNode {
   }, [write]);
   return (
     <View style={styles.paper}>
-      <Image alt="Printed paper" source={{ uri }} style={{ width: '100%', aspectRatio }} />
+      <Image aria-label="Printed paper" source={{ uri }} style={{ width: '100%', aspectRatio }} />
     </View>
   );
 }

@@ -36,7 +36,7 @@ export const printing = {
     },
     bluetooth_off: {
       title: 'Bluetooth is off',
-      message: 'Printers need Bluetooth, also built-in ones. Turn it on.',
+      message: 'Turn it on to print. Built-in printers need it too.',
     },
     permission_denied: {
       title: 'Bluetooth isn’t allowed',
@@ -54,7 +54,7 @@ export const printing = {
     paperWidth: 'Paper width',
     paperWidthValue: '{{paperWidthMm}} mm',
     autoPrint: 'Print automatically',
-    autoPrintHint: 'Prints the ticket right after each sale or booking.',
+    autoPrintHint: 'Right after each sale or booking',
     printTestPage: 'Print test page',
     forget: 'Forget this printer',
   },

@@ -41,6 +41,6 @@ export function buildDailySummaryDocument(context: DocumentContext, report: Dail
     createValueRow(t('printing.dailySummary.costs'), formatMoney(totals.costsCents)),
     ...(totals.overpaymentsCents === 0 ? [] : [overpaymentRow]),
     DIVIDER,
-    buildPrintDetails(context),
+    ...buildPrintDetails(context),
   ];
 }

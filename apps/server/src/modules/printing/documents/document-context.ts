@@ -27,7 +27,10 @@ export function joinDetails(...details: (string | null | undefined)[]): string {
 }
 
 /** Says when, where and by whom the document was printed. */
-export function buildPrintDetails({ t, actor, printedAt }: DocumentContext): Block {
+export function buildPrintDetails({ t, actor, printedAt }: DocumentContext): Block[] {
   const time = t('printing.printedAt', { time: formatDateTime(t, printedAt) });
-  return createCenteredText(joinDetails(time, actor.user.displayName, actor.counter?.name), 'small');
+  return [
+    createCenteredText(time, 'small'),
+    createCenteredText(joinDetails(actor.user.displayName, actor.counter?.name), 'small'),
+  ];
 }

@@ -61,6 +61,6 @@ export function buildManifestDocument(context: DocumentContext, manifest: Manife
     createValueRow(t('printing.manifest.unpaid'), String(unpaidCount)),
     ...trip.stops.flatMap((stop) => buildStopSection(context, stop, manifest)),
     DIVIDER,
-    buildPrintDetails(context),
+    ...buildPrintDetails(context),
   ];
 }

@@ -36,16 +36,13 @@ export function buildRefundReceiptDocument(context: DocumentContext, ticket: Tic
   const { t, actor, formatMoney } = context;
   const paidCents = sumRefunds(ticket.refunds, 'paid');
   const dueCents = sumRefunds(ticket.refunds, 'due');
-  const journey = joinDetails(
-    ticket.passengers[0]?.name,
-    `${ticket.boardingStopName} – ${ticket.droppingStopName}`,
-    formatDateTime(t, ticket.departAt),
-  );
   return [
     createCenteredText(actor.company.name, 'title'),
     createBanner(t('printing.refundReceipt.title')),
     createCenteredText(`${t('printing.pnr')} ${formatPnr(ticket.pnr)}`, 'title'),
-    createCenteredText(journey, 'small'),
+    ...ticket.passengers.slice(0, 1).map(({ name }) => createCenteredText(name, 'body')),
+    createCenteredText(`${ticket.boardingStopName} – ${ticket.droppingStopName}`, 'small'),
+    createCenteredText(formatDateTime(t, ticket.departAt), 'small'),
     DIVIDER,
     ...ticket.refunds.flatMap((refund) => buildRefundSection(context, refund)),
     createValueRow(t('printing.refundReceipt.totalPaid'), formatMoney(paidCents), 'title'),
@@ -54,6 +51,6 @@ export function buildRefundReceiptDocument(context: DocumentContext, ticket: Tic
       : []),
     DIVIDER,
     createCenteredText(t('printing.refundReceipt.notATicket'), 'small'),
-    buildPrintDetails(context),
+    ...buildPrintDetails(context),
   ];
 }

@@ -2,7 +2,7 @@ import type { PaperWidthMm } from '@bus/contract';
 import { type Block, createBanner, createCenteredText, createValueRow, DIVIDER } from '../rendering/blocks';
 import { buildPrintDetails, type DocumentContext } from './document-context';
 
-const SCRIPT_SAMPLES = 'English · বাংলা · हिन्दी · ไทย · العربية';
+const SCRIPT_SAMPLES = 'Aa · বাংলা · हिन्दी · ไทย · العربية';
 const QR_TEXT = 'TEST PAGE';
 
 export function buildTestPageDocument(context: DocumentContext, paperWidthMm: PaperWidthMm): Block[] {
@@ -16,6 +16,6 @@ export function buildTestPageDocument(context: DocumentContext, paperWidthMm: Pa
     DIVIDER,
     createCenteredText(SCRIPT_SAMPLES, 'body'),
     { type: 'qrCode', text: QR_TEXT },
-    buildPrintDetails(context),
+    ...buildPrintDetails(context),
   ];
 }

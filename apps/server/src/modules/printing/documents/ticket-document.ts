@@ -84,6 +84,6 @@ export function buildTicketDocument(
     createCenteredText(formatPnr(ticket.pnr), 'display'),
     { type: 'qrCode', text: ticket.pnr },
     ...(ticketFooter === '' ? [] : [createCenteredText(ticketFooter, 'small')]),
-    buildPrintDetails(context),
+    ...buildPrintDetails(context),
   ];
 }

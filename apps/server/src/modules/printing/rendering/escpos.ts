@@ -11,7 +11,7 @@ export const DOCUMENT_START = Buffer.from(INITIALIZE_COMMAND);
 export const DOCUMENT_END = Buffer.from([LINE_FEED, LINE_FEED, LINE_FEED, LINE_FEED, ...PARTIAL_CUT_COMMAND]);
 
 /** Encodes opaque greyscale RGBA `pixels` as a raster command. `width` must be a multiple of 8. */
-export function encodeRaster(pixels: Uint8ClampedArray, width: number, height: number): Buffer {
+export function encodeRaster(pixels: Uint8Array, width: number, height: number): Buffer {
   const dimensions = Buffer.alloc(4);
   dimensions.writeUInt16LE(width / 8, 0);
   dimensions.writeUInt16LE(height, 2);

@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
-import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import type { TextSpan, TextStyle } from './blocks';
+import { createCanvas, GlobalFonts } from './canvas';
 
 const PACKAGE_NAME_BY_FAMILY = {
   NotoSans: '@expo-google-fonts/noto-sans',
@@ -9,13 +9,14 @@ const PACKAGE_NAME_BY_FAMILY = {
   NotoSansArabic: '@expo-google-fonts/noto-sans-arabic',
   NotoSansThai: '@expo-google-fonts/noto-sans-thai',
 };
+const VARIANT_BY_WEIGHT = { 500: '500Medium', 700: '700Bold' };
 const FONT_FAMILIES = Object.keys(PACKAGE_NAME_BY_FAMILY).join(', ');
 
 /** Sizes are in printer dots, 8 to a millimetre. */
 export const TEXT_METRICS: Record<TextStyle, { fontWeight: number; fontSize: number; lineHeight: number }> = {
-  small: { fontWeight: 400, fontSize: 20, lineHeight: 26 },
-  label: { fontWeight: 400, fontSize: 20, lineHeight: 34 },
-  body: { fontWeight: 400, fontSize: 25, lineHeight: 34 },
+  small: { fontWeight: 500, fontSize: 20, lineHeight: 26 },
+  label: { fontWeight: 500, fontSize: 20, lineHeight: 34 },
+  body: { fontWeight: 500, fontSize: 25, lineHeight: 34 },
   strong: { fontWeight: 700, fontSize: 25, lineHeight: 34 },
   title: { fontWeight: 700, fontSize: 30, lineHeight: 38 },
   display: { fontWeight: 700, fontSize: 44, lineHeight: 50 },
@@ -24,8 +25,9 @@ export const TEXT_METRICS: Record<TextStyle, { fontWeight: number; fontSize: num
 const require = createRequire(import.meta.url);
 
 for (const [family, packageName] of Object.entries(PACKAGE_NAME_BY_FAMILY)) {
-  for (const weight of ['400Regular', '700Bold']) {
-    GlobalFonts.registerFromPath(require.resolve(`${packageName}/${weight}/${family}_${weight}.ttf`), family);
+  for (const [weight, variant] of Object.entries(VARIANT_BY_WEIGHT)) {
+    const fontPath = require.resolve(`${packageName}/${variant}/${family}_${variant}.ttf`);
+    GlobalFonts.registerFromPath(fontPath, family, { weight });
   }
 }
 

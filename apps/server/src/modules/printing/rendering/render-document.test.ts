@@ -42,6 +42,12 @@ test.each([
   },
 );
 
+test('strong text prints in a different weight from body text', async () => {
+  const strongPrintout = await renderPrintout([createCenteredText('Seat', 'strong')], 58);
+
+  expect(strongPrintout).not.toEqual(await renderText('Seat'));
+});
+
 test('a long name wraps between its words', () => {
   const name = 'Mosammat Rahima Begum Chowdhury Talukder Bhuiyan Majumder Al';
 

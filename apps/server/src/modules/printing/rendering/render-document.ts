@@ -1,7 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import type { PaperWidthMm, Printout } from '@bus/contract';
-import { createCanvas } from '@napi-rs/canvas';
+import type { Canvas } from '@napi-rs/canvas';
 import type { Block } from './blocks';
+import { createCanvas } from './canvas';
 import { clearCanvas, drawShapes } from './draw-shapes';
 import { DOCUMENT_END, DOCUMENT_START, encodeRaster } from './escpos';
 import { type Layout, layOutBlock, offsetShapes } from './lay-out-block';
@@ -12,9 +13,12 @@ const IMAGE_MARGIN = 24;
 const IMAGE_SCALE = 1.5;
 
 // Steps never overlap, so all documents share these. A canvas per document would keep its pixels
-// in memory until the next full garbage collection.
+// in memory until the next garbage collection.
 const imageCanvas = createCanvas(1, 1);
-const bandContext = createCanvas(DOT_COUNT_BY_PAPER_WIDTH[80], BAND_HEIGHT).getContext('2d');
+const bandCanvasByPaperWidth: Record<PaperWidthMm, Canvas> = {
+  58: createCanvas(DOT_COUNT_BY_PAPER_WIDTH[58], BAND_HEIGHT),
+  80: createCanvas(DOT_COUNT_BY_PAPER_WIDTH[80], BAND_HEIGHT),
+};
 
 let lastStep: Promise<unknown> = Promise.resolve();
 
@@ -35,13 +39,13 @@ async function layOutDocument(blocks: Block[], width: number): Promise<Layout> {
   return layout;
 }
 
-function encodeBand(layout: Layout, width: number, top: number): Uint8Array {
+function encodeBand(canvas: Canvas, layout: Layout, top: number): Uint8Array {
   const height = Math.min(BAND_HEIGHT, layout.height - top);
-  clearCanvas(bandContext);
-  bandContext.translate(0, -top);
-  drawShapes(bandContext, layout.shapes, top, top + height);
-  const { data } = bandContext.getImageData(0, 0, width, height);
-  return encodeRaster(data, width, height);
+  const context = canvas.getContext('2d');
+  clearCanvas(context);
+  context.translate(0, -top);
+  drawShapes(context, layout.shapes, top, top + height);
+  return encodeRaster(canvas.data(), canvas.width, height);
 }
 
 /** All content is sent as raster images, so no text reaches the printer's command parser or its fonts. */
@@ -50,7 +54,7 @@ export async function renderPrintout(blocks: Block[], paperWidthMm: PaperWidthMm
   const layout = await layOutDocument(blocks, width);
   const chunks: Uint8Array[] = [DOCUMENT_START];
   for (let top = 0; top < layout.height; top += BAND_HEIGHT) {
-    chunks.push(await scheduleStep(() => encodeBand(layout, width, top)));
+    chunks.push(await scheduleStep(() => encodeBand(bandCanvasByPaperWidth[paperWidthMm], layout, top)));
   }
   chunks.push(DOCUMENT_END);
   return { escposBase64: Buffer.concat(chunks).toString('base64') };
