@@ -25,6 +25,10 @@ export const paymentInputSchema = z
   });
 export type PaymentInput = z.infer<typeof paymentInputSchema>;
 
+export function isChargeRequest({ method, reference }: PaymentInput): boolean {
+  return method === 'qr' && typeof reference !== 'string';
+}
+
 export const chargeInputSchema = z.object({ scannedCode: z.string().min(1).max(2048).optional() });
 export type ChargeInput = z.infer<typeof chargeInputSchema>;
 

@@ -4,7 +4,7 @@ import { type PaymentInput, paymentMethodSchema, paymentReferenceSchema } from '
 import { seatNumbersSchema } from './sales';
 import { refundSchema } from './tickets';
 
-export const feeWaiverReasonSchema = createTextSchema(2, 200);
+const feeWaiverReasonSchema = createTextSchema(2, 200);
 
 export const cancelInputSchema = z.object({
   seatNumbers: seatNumbersSchema.optional().describe("Defaults to all of the ticket's seats."),

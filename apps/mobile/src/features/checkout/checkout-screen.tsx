@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/services';
 import { useMoneyFormatter } from '../../state/use-actor';
 import { useHasPassed } from '../../state/use-server-time';
-import { Button } from '../../ui/button';
 import { Form } from '../../ui/form/form';
 import { useDiscardGuard } from '../../ui/form/use-discard-guard';
 import { AmountRow } from '../../ui/list-row';
-import { ErrorNotice, Notice } from '../../ui/notice';
+import { ErrorNotice } from '../../ui/notice';
 import { Screen, ScreenContent } from '../../ui/screen';
 import { hasPendingCharge, PendingChargeNotice } from '../tickets/pending-charge-notice';
 import { TicketLoader } from '../tickets/ticket-loader';
+import { AlreadyPaidAction } from './already-paid-action';
 import { CheckoutActions, type CheckoutIntent } from './checkout-actions';
 import {
   type CheckoutValues,
@@ -80,19 +80,9 @@ function CheckoutForm({ ticket, shouldReleaseOnLeave, onTicketReplaced }: Checko
   }
 
   function renderFooter(): ReactNode {
-    if (!formik.isSubmitting && hasExpired)
-      return <HoldAgainAction expiredTicket={ticket} onHeld={onTicketReplaced} />;
-    if (!formik.isSubmitting && !isUnpaid) {
-      return (
-        <>
-          {sale.isError && <Notice message={t('checkout.noLongerUnpaid')} />}
-          <Button
-            label={t('pendingRequests.openTicket')}
-            onPress={() => router.replace(`/tickets/${ticketId}`)}
-          />
-        </>
-      );
-    }
+    const isEditing = !formik.isSubmitting && !sale.isSuccess;
+    if (isEditing && hasExpired) return <HoldAgainAction expiredTicket={ticket} onHeld={onTicketReplaced} />;
+    if (isEditing && !isUnpaid) return <AlreadyPaidAction ticketId={ticketId} />;
     const request = intent.current === 'book' ? booking : sale;
     return (
       <>

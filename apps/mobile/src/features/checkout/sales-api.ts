@@ -1,4 +1,11 @@
-import type { BookInput, HoldInput, PassengerLookup, SellInput, Ticket } from '@bus/contract';
+import {
+  type BookInput,
+  type HoldInput,
+  isChargeRequest,
+  type PassengerLookup,
+  type SellInput,
+  type Ticket,
+} from '@bus/contract';
 import { api } from '../../api/api';
 import { cacheReturnedTicket } from '../tickets/tickets-api';
 
@@ -38,7 +45,8 @@ export const {
         method: 'post',
         path: `v1/tickets/${ticketId}/sell`,
         body,
-        idempotency: { kind: 'sale', ticketId },
+        // Starting a charge sells nothing yet, so a lost response must not be reported as a sale.
+        idempotency: { kind: isChargeRequest(body.payment) ? 'change' : 'sale', ticketId },
       }),
       onQueryStarted: cacheReturnedTicket,
       // After a refusal the cached ticket may be out of date.

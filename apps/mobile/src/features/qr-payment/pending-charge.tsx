@@ -16,7 +16,7 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useChargePolling } from './use-charge-polling';
 
-const QR_SIZE = 216;
+const QR_SIZE = 208;
 const QR_BOX_SIZE = QR_SIZE + 2 * SPACING.sm;
 
 function ChargeCode({
@@ -65,7 +65,7 @@ export function PendingCharge({ ticket, charge }: { ticket: Ticket; charge: Paym
     <>
       <ErrorNotice error={error} />
       {hasGatewayTimedOut && charge.reference !== null && <Notice message={t('qrPayment.statusUnknown')} />}
-      <Card align="center" style={{ paddingVertical: SPACING.xl }}>
+      <Card align="center">
         <Column gap="xs">
           <Text variant="detail" color="secondaryText" align="center">
             {t(charge.qrText === null ? 'qrPayment.amount' : 'qrPayment.prompt')}

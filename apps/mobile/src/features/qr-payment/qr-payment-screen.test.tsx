@@ -62,6 +62,17 @@ test('the agent can switch to cash', async () => {
   expect(await screen.findByText('Sale complete')).toBeOnTheScreen();
 });
 
+test('cash is refused if the code was paid after the agent left it', async () => {
+  const { company, payment } = await renderQrPayment();
+  await pressButton('Pay another way');
+  await screen.findByText('Returning');
+  await setChargeStatus(company, payment.id, 'paid');
+
+  await pressButton(/^Sell ·/);
+
+  expect(await screen.findByText(/Don’t take it twice/)).toBeOnTheScreen();
+});
+
 test.each([
   ['paid', 'QR payment received'],
   ['pending', 'Code scanned'],

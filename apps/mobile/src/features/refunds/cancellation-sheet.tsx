@@ -8,6 +8,7 @@ import { useServices } from '../../services/services';
 import { useHasPermission, useMoneyFormatter } from '../../state/use-actor';
 import { Button } from '../../ui/button';
 import { CheckboxRow } from '../../ui/checkbox-row';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { Form } from '../../ui/form/form';
 import { FormTextField } from '../../ui/form/form-text-field';
 import { ErrorNotice, Notice } from '../../ui/notice';
@@ -42,6 +43,7 @@ export function CancellationSheet({ ticket, mode, onClose }: CancellationSheetPr
   const canWaiveFee = useHasPermission('refunds.approve');
   const [checkedSeatNumbers, setCheckedSeatNumbers] = useState(ticket.cancellableSeatNumbers);
   const [isFeeWaived, setIsFeeWaived] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [cancelTicket, cancellation] = useCancelTicketMutation();
 
   const seatNumbers = ticket.cancellableSeatNumbers.filter((seatNumber) =>
@@ -83,12 +85,13 @@ export function CancellationSheet({ ticket, mode, onClose }: CancellationSheetPr
       : t('refunds.cancelSeats', { count: seatNumbers.length });
   }
 
+  const hasTypedText = formik.values.reference !== '' || formik.values.feeWaiverReason !== '';
   const timeLeft = quote && t('refunds.departsIn', { duration: formatMinutes(quote.minutesUntilDeparture) });
   return (
     <Sheet
       title={t(`refunds.titles.${ticket.status === 'booked' ? 'booking' : mode}`)}
       subtitle={ticket.isDisrupted ? t('refunds.tripCancelled') : timeLeft}
-      onClose={onClose}
+      onClose={hasTypedText ? () => setIsConfirmingDiscard(true) : onClose}
       footer={
         quote && (
           <>
@@ -128,6 +131,16 @@ export function CancellationSheet({ ticket, mode, onClose }: CancellationSheetPr
             </Text>
           )}
         </Form>
+      )}
+      {isConfirmingDiscard && (
+        <ConfirmSheet
+          title={t('common.discard.title')}
+          message={t('refunds.discardMessage')}
+          confirmLabel={t('common.discard.confirm')}
+          cancelLabel={t('common.discard.cancel')}
+          onConfirm={onClose}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
       )}
     </Sheet>
   );

@@ -5,12 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { convertToApiError } from '../../api/api-error';
 import { useServices } from '../../services/services';
 import { useMoneyFormatter } from '../../state/use-actor';
-import { Button } from '../../ui/button';
-import { Form } from '../../ui/form/form';
+import { FormSheet } from '../../ui/form/form-sheet';
 import { validateWithSchema } from '../../ui/form/validation';
 import { AmountRow } from '../../ui/list-row';
-import { ErrorNotice } from '../../ui/notice';
-import { Sheet } from '../../ui/sheet';
 import { showErrorToast, showSuccessToast } from '../../ui/toast';
 import { buildPayout, PayoutFields } from './payout-fields';
 import { usePayRefundMutation } from './refunds-api';
@@ -41,26 +38,16 @@ export function PayoutSheet({ refund, onClose }: { refund: Refund; onClose: () =
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('refunds.payoutTitle')}
-      subtitle={t(`refunds.originalMethods.${refund.method}`)}
+      formik={formik}
+      submitLabel={t('refunds.refund', { amount })}
+      submitVariant="danger"
+      error={payout.error}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorNotice error={payout.error} />
-          <Button
-            variant="danger"
-            label={t('refunds.refund', { amount })}
-            isLoading={formik.isSubmitting}
-            onPress={formik.submitForm}
-          />
-        </>
-      }
     >
       <AmountRow isTotal label={t(`refunds.totals.${formik.values.method}`)} value={amount} />
-      <Form formik={formik}>
-        <PayoutFields methods={refund.payoutMethods} method={formik.values.method} />
-      </Form>
-    </Sheet>
+      <PayoutFields methods={refund.payoutMethods} method={formik.values.method} />
+    </FormSheet>
   );
 }

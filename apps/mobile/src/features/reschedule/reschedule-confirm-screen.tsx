@@ -17,6 +17,7 @@ import { ErrorNotice, Notice } from '../../ui/notice';
 import { QueryFallback } from '../../ui/query-view';
 import { Screen, ScreenContent } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { AlreadyPaidAction } from '../checkout/already-paid-action';
 import { HoldCountdown } from '../checkout/hold-countdown';
 import { PaymentCard } from '../checkout/payment-card';
 import {
@@ -101,7 +102,9 @@ function RescheduleForm({ oldTicket, newTicket }: { oldTicket: Ticket; newTicket
   }
 
   function renderFooter(): ReactNode {
-    if (hasExpired && !formik.isSubmitting) {
+    const isEditing = !formik.isSubmitting && !reschedule.isSuccess;
+    if (isEditing && newTicket.status === 'sold') return <AlreadyPaidAction ticketId={newTicket.id} />;
+    if (isEditing && hasExpired) {
       return (
         <>
           <Notice message={t('reschedule.holdExpired')} />

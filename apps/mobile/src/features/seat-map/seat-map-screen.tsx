@@ -7,6 +7,7 @@ import { useToday } from '../../state/use-server-time';
 import { QueryView } from '../../ui/query-view';
 import { Screen, ScreenContent } from '../../ui/screen';
 import { showWarningToast } from '../../ui/toast';
+import { LiveBadge } from '../trip-changes/live-badge';
 import { CartSummary } from './cart-summary';
 import { HoldSheet } from './hold-sheet';
 import { type JourneyChoice, resolveJourneyPoints } from './journey';
@@ -44,6 +45,7 @@ export function SeatMapScreen(): ReactNode {
         seatMap &&
         `${formatDateTime(points?.boarding?.expectedAt ?? seatMap.trip.departAt, today)} · ${formatCoach(seatMap.trip)}`
       }
+      headerAccessory={<LiveBadge tripId={tripId} />}
       footer={
         seatMap &&
         points && (

@@ -1,4 +1,4 @@
-import type { SeatMap, Ticket } from '@bus/contract';
+import type { Seat, SeatMap, Ticket } from '@bus/contract';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -12,13 +12,14 @@ import { QueryView } from '../../ui/query-view';
 import { Screen, ScreenContent } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { showErrorToast, showWarningToast } from '../../ui/toast';
+import { LiveBadge } from '../trip-changes/live-badge';
 import { cartCleared, selectCartSeatNumbers } from './cart-slice';
 import { resolveJourneyPoints } from './journey';
 import { SeatGrid, SeatGridSkeleton } from './seat-grid';
 import { useCart } from './use-cart';
 import { useSeatMap } from './use-seat-map';
 
-export interface SeatSelection {
+interface SeatSelection {
   seatNumbers: string[];
   seatMapVersion: number;
 }
@@ -97,7 +98,7 @@ export function SeatPickerScreen({
   const toggleSeat = useCart(seatMap?.seats, { ticketId: ticket.id, exactSeatCount: footerProps.seatCount });
 
   const handleSeatPress = useCallback(
-    ({ seatNumber, status }: SeatMap['seats'][number]) => {
+    ({ seatNumber, status }: Seat) => {
       if (status === 'free') toggleSeat(seatNumber);
       else showWarningToast(t('tickets.seatNotFree', { seatNumber }));
     },
@@ -110,6 +111,7 @@ export function SeatPickerScreen({
       subtitle={
         seatMap && boarding && `${formatDateTime(boarding.expectedAt, today)} · ${formatCoach(seatMap.trip)}`
       }
+      headerAccessory={<LiveBadge tripId={tripId} />}
       footer={seatMap && <PickerFooter {...footerProps} seatMap={seatMap} />}
     >
       <ScreenContent onRefresh={query.refetch}>

@@ -5,11 +5,9 @@ import Armchair from 'lucide-react-native/icons/armchair';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
-import { Form } from '../../ui/form/form';
+import { FormSheet } from '../../ui/form/form-sheet';
 import { FormTextField } from '../../ui/form/form-text-field';
 import { validateWithSchema } from '../../ui/form/validation';
-import { ErrorNotice } from '../../ui/notice';
-import { Sheet } from '../../ui/sheet';
 import { showSuccessToast } from '../../ui/toast';
 import { useCorrectPassengerMutation } from './tickets-api';
 
@@ -30,6 +28,7 @@ export function PassengerSheet({ ticket, passenger, onClose }: PassengerSheetPro
     validate: (values) =>
       validateWithSchema(passengerChangesSchema, values, t('checkout.fieldErrors', { returnObjects: true })),
     onSubmit: async (values) => {
+      if (values.name === name && values.phone === phone) return onClose();
       const { error } = await correctPassenger({ ...values, ticketId: ticket.id, seatNumber });
       if (error !== undefined) return;
       onClose();
@@ -46,38 +45,24 @@ export function PassengerSheet({ ticket, passenger, onClose }: PassengerSheetPro
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('tickets.passengerTitle', { seatNumber })}
+      formik={formik}
+      submitLabel={t('common.save')}
+      error={correction.error}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorNotice error={correction.error} />
-          <Button
-            label={t('common.save')}
-            isLoading={formik.isSubmitting}
-            onPress={formik.dirty ? formik.submitForm : onClose}
-          />
-          {ticket.allowedActions.includes('changeSeat') && !formik.dirty && (
-            <Button
-              variant="tinted"
-              icon={Armchair}
-              label={t('tickets.changeSeat')}
-              onPress={openSeatChange}
-            />
-          )}
-        </>
-      }
     >
-      <Form formik={formik}>
-        <FormTextField
-          name="name"
-          nextName="phone"
-          label={t('checkout.name')}
-          autoCapitalize="words"
-          autoComplete="off"
-        />
-        <FormTextField name="phone" label={t('checkout.phone')} inputMode="tel" autoComplete="off" />
-      </Form>
-    </Sheet>
+      <FormTextField
+        name="name"
+        nextName="phone"
+        label={t('checkout.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <FormTextField name="phone" label={t('checkout.phone')} inputMode="tel" autoComplete="off" />
+      {ticket.allowedActions.includes('changeSeat') && !formik.dirty && (
+        <Button variant="tinted" icon={Armchair} label={t('tickets.changeSeat')} onPress={openSeatChange} />
+      )}
+    </FormSheet>
   );
 }

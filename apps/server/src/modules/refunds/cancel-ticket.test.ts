@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { readBody } from '@bus/test/api-client';
 import { advanceClock } from '@bus/test/clock';
 import { createTestCompany } from '@bus/test/factories/companies';
+import { boardTicket } from '@bus/test/factories/departures';
 import { createTrip } from '@bus/test/factories/network';
 import {
   cancelTicket,
@@ -140,6 +141,16 @@ test('nothing can be cancelled after departure', async () => {
   const response = await requestCancellation(company.agent, ticket);
 
   expect(response.body.code).toBe('TRIP_DEPARTED');
+});
+
+test('a passenger who has boarded cannot be cancelled', async () => {
+  const company = await createTestCompany();
+  const ticket = await createSoldTicket(company, { hoursUntilDeparture: 1 });
+  await boardTicket(company, ticket);
+
+  const response = await requestCancellation(company.agent, ticket);
+
+  expect(response.body.code).toBe('PASSENGER_BOARDED');
 });
 
 test('a seat cannot be cancelled twice', async () => {

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { advanceClock } from '@bus/test/clock';
 import { createTestCompany } from '@bus/test/factories/companies';
+import { boardTicket } from '@bus/test/factories/departures';
 import { createTrip } from '@bus/test/factories/network';
 import {
   cancelTicket,
@@ -116,6 +117,16 @@ test.each([
   const response = await requestReschedule(company.agent, ticket, await createHold(company, holdOptions));
 
   expect(response).toMatchObject(buildRefusal(reason));
+});
+
+test('a passenger who has boarded cannot be rescheduled', async () => {
+  const company = await createTestCompany();
+  const ticket = await createSoldTicket(company, { hoursUntilDeparture: 2 });
+  await boardTicket(company, ticket);
+
+  const response = await requestReschedule(company.agent, ticket, await createHold(company));
+
+  expect(response).toMatchObject(buildRefusal('boarded'));
 });
 
 test('a ticket cannot replace itself', async () => {

@@ -1,4 +1,4 @@
-import { CHARGE_DURATION_MINUTES, type PaymentInput } from '@bus/contract';
+import { CHARGE_DURATION_MINUTES, isChargeRequest, type PaymentInput } from '@bus/contract';
 import type { ActorTransactionContext } from '../../context';
 import type { Database } from '../../db/schema';
 import { createValidationError } from '../../errors';
@@ -28,12 +28,12 @@ async function extendExpiry(db: Database, ticket: TicketRecord, minExpiresAt: Da
 export async function collectPayment(
   { db, actor, paymentGateways }: ActorTransactionContext,
   ticket: TicketRecord,
-  { reference = null, ...request }: PaymentRequest,
+  request: PaymentRequest,
   now: Date,
 ): Promise<PaymentRecord> {
   const payment = {
     ...request,
-    reference: request.method === 'cash' ? null : reference,
+    reference: request.method === 'cash' ? null : request.reference,
     companyId: actor.company.id,
     ticketId: ticket.id,
     userId: actor.user.id,
@@ -43,7 +43,7 @@ export async function collectPayment(
   };
   if (ticket.pendingChargeExpiresAt !== null) await cancelPendingCharges(db, ticket.id);
 
-  const isGatewayCharge = request.method === 'qr' && reference === null && request.amountCents > 0;
+  const isGatewayCharge = isChargeRequest(request) && request.amountCents > 0;
   if (!isGatewayCharge) return insertPayment(db, { ...payment, status: 'paid' });
 
   if (!paymentGateways.has(actor.company.code)) {

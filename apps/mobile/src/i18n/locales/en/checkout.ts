@@ -36,7 +36,7 @@ export const checkout = {
   change: 'Change',
   total: 'Total',
   book: 'Book',
-  noLongerUnpaid: 'This ticket was just paid or changed elsewhere. Don’t take another payment.',
+  alreadyPaid: 'This ticket is no longer waiting for payment. Don’t take it twice.',
   sell: 'Sell · {{total}}',
   expired: 'The hold has expired. Hold the seats again to keep what you typed.',
   holdAgain: 'Hold seats again',

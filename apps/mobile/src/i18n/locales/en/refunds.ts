@@ -33,6 +33,7 @@ export const refunds = {
   overLimit: 'This is over your refund limit. Cancel the seats now, and a supervisor approves the refund.',
   staysDue: 'The seats go back on sale now. The refund can be paid out later at any counter.',
   nothingDue: 'The seats go back on sale now. There is nothing to refund.',
+  discardMessage: 'Nothing has been cancelled or refunded yet.',
   refund: 'Refund {{amount}}',
   cancelSeats_one: 'Cancel {{count}} seat',
   cancelSeats_other: 'Cancel {{count}} seats',
