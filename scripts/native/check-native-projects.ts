@@ -16,7 +16,11 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'POST_NOTIFICATIONS',
   'VIBRATE',
 ];
-const EXPECTED_IOS_USAGE_KEYS = ['NSBluetoothAlwaysUsageDescription', 'NSCameraUsageDescription'];
+const EXPECTED_IOS_USAGE_KEYS = [
+  'NSBluetoothAlwaysUsageDescription',
+  'NSCameraUsageDescription',
+  'NSLocalNetworkUsageDescription',
+];
 
 const ANDROID_ONLY_MODULE = 'react-native-bluetooth-classic';
 const ADAPTER_MODULES = [
