@@ -11,6 +11,7 @@ import { Card, Column, Divider, ListCard } from '../../ui/layout';
 import { AmountRow, ListRow, SectionHeader } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { createStyles, SPACING } from '../../ui/theme';
+import { HeadlineAmount } from './headline-amount';
 
 const DEDUCTION_NAMES = [
   'cashRefundsCents',
@@ -35,9 +36,7 @@ export function BalanceCard({ balance }: { balance: Balance }): ReactNode {
         <Text variant="caption" color="onBrandSecondary">
           {label}
         </Text>
-        <Text variant="display" color="onBrand" isNumeric numberOfLines={1} adjustsFontSizeToFit>
-          {amount}
-        </Text>
+        <HeadlineAmount amount={amount} color="onBrand" />
       </Column>
       <Column gap="sm" style={styles.terms}>
         <AmountRow label={t('balances.terms.cashSalesCents')} value={formatMoney(balance.cashSalesCents)} />

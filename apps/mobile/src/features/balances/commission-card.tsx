@@ -14,6 +14,7 @@ import { formatDateRange } from '../../ui/date-range';
 import { Card } from '../../ui/layout';
 import { AmountRow } from '../../ui/list-row';
 import { QueryView } from '../../ui/query-view';
+import { Text } from '../../ui/text';
 import { BarChart, BarChartSkeleton } from '../reports/bar-chart';
 import { useGetCommissionReportQuery } from './balances-api';
 
@@ -26,7 +27,13 @@ function CommissionChart({ period, rows }: CommissionReport & { period: Commissi
   const formatMoney = useMoneyFormatter();
   const [selectedDate, setSelectedDate] = useState<string>();
   const selectedRow = rows.find((row) => row.fromDate === selectedDate) ?? rows.at(-1);
-  if (selectedRow === undefined) return null;
+  if (selectedRow === undefined || rows.every((row) => row.commissionCents === 0)) {
+    return (
+      <Text variant="detail" color="secondaryText" align="center">
+        {t(`balances.noCommission.${period}`, { periodCount: rows.length })}
+      </Text>
+    );
+  }
 
   const formatPeriod = (range: DateRange): string =>
     range.toDate === today ? t(`balances.currentPeriods.${period}`) : formatDateRange(range, today);

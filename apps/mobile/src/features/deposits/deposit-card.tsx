@@ -6,6 +6,7 @@ import { useMoneyFormatter } from '../../state/use-actor';
 import { useToday } from '../../state/use-server-time';
 import { Card, Column, Divider, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { HeadlineAmount } from '../balances/headline-amount';
 import { DepositStatusBadge } from './deposit-status-badge';
 
 function DetailRow({
@@ -43,9 +44,7 @@ export function DepositCard({ deposit }: { deposit: Deposit }): ReactNode {
   return (
     <Card>
       <Row canWrap justify="space-between">
-        <Text variant="display" isNumeric>
-          {formatMoney(deposit.amountCents)}
-        </Text>
+        <HeadlineAmount amount={formatMoney(deposit.amountCents)} />
         <DepositStatusBadge status={deposit.status} />
       </Row>
       <Divider />

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-const STEP_MULTIPLIERS = [1, 2, 2.5, 5];
+const STEP_MULTIPLIERS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 const MIN_STEP_CENTS = 100;
 
 /** Returns ascending, evenly spaced, round tick values that include 0 and cover `valuesCents`. */

@@ -8,7 +8,7 @@ import { BarChart } from './bar-chart';
 import { EmptyReportState } from './empty-report-state';
 import { openReportDetail } from './open-report-detail';
 import { hasSalesOrRefunds } from './report-figures';
-import { SALES_COLUMNS, TableHeading, TableRow, useTableColumns } from './report-table';
+import { SALES_COLUMNS, TableHeading, TableRow, TableTotal, useTableColumns } from './report-table';
 import { useGetDailyReportQuery } from './reports-api';
 import { SummaryCard } from './summary-card';
 import { TransactionList } from './transaction-list';
@@ -35,7 +35,7 @@ function ChannelTable({ report, filter }: { report: DailyReport; filter: ReportF
           <TableRow
             key={channel}
             label={t(`reports.channels.${channel}.name`)}
-            caption={t(`reports.channels.${channel}.source`)}
+            caption={channel === 'cash' ? undefined : t(`reports.channels.${channel}.source`)}
             figures={figures}
             columns={columns}
             onPress={() =>
@@ -43,13 +43,7 @@ function ChannelTable({ report, filter }: { report: DailyReport; filter: ReportF
             }
           />
         ))}
-        <TableRow
-          isTotal
-          label={t('reports.total')}
-          figures={report.totals}
-          columns={columns}
-          onPress={() => openReportDetail(t('reports.total'), filter)}
-        />
+        <TableTotal totals={report.totals} columns={columns} filter={filter} />
       </Column>
       <Text variant="caption" color="secondaryText">
         {t('reports.typedReferencesHelp')}

@@ -1,13 +1,14 @@
-import { formatAmount, type SalesReportFigures } from '@bus/contract';
+import { formatAmount, type ReportFilter, type SalesReportFigures } from '@bus/contract';
 import type { ParseKeys } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useActor } from '../../state/use-actor';
-import { Column, Row } from '../../ui/layout';
+import { Column, Divider, Row } from '../../ui/layout';
 import { MAX_FONT_SCALE, Text } from '../../ui/text';
 import { createStyles, MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { openReportDetail } from './open-report-detail';
 import { type FigureName, formatFigure } from './report-figures';
 
 // Upper bounds of the mean glyph width of Inter, in dp.
@@ -61,7 +62,7 @@ export function TableHeading({ label, columns }: { label: string; columns: Table
       <Text variant="caption" color="secondaryText" style={styles.label}>
         {label}
       </Text>
-      <Row>
+      <Row style={styles.cells}>
         {columns.map(({ figureName, heading, minWidth }) => (
           <Text key={figureName} variant="caption" color="secondaryText" align="right" style={{ minWidth }}>
             {heading}
@@ -95,6 +96,7 @@ export function TableRow({
   const spokenCells = columns.map((column) => `${column.heading} ${column.formatCell(figures)}`);
   return (
     <View style={[styles.surface, isTotal && styles.total]}>
+      <Divider isInset={!isTotal} />
       <Touchable
         aria-label={[label, caption, ...spokenCells].filter(Boolean).join(', ')}
         onPress={onPress}
@@ -110,7 +112,7 @@ export function TableRow({
             </Text>
           )}
         </Column>
-        <Row>
+        <Row style={styles.cells}>
           {columns.map(({ figureName, minWidth, formatCell }, index) => (
             <Text
               key={figureName}
@@ -126,6 +128,26 @@ export function TableRow({
         </Row>
       </Touchable>
     </View>
+  );
+}
+
+interface TableTotalProps {
+  totals: SalesReportFigures;
+  columns: TableColumn[];
+  filter: ReportFilter;
+}
+
+export function TableTotal({ totals, columns, filter }: TableTotalProps): ReactNode {
+  const { t } = useTranslation();
+  const label = t('reports.total');
+  return (
+    <TableRow
+      isTotal
+      label={label}
+      figures={totals}
+      columns={columns}
+      onPress={() => openReportDetail(label, filter)}
+    />
   );
 }
 
@@ -148,10 +170,9 @@ const useStyles = createStyles((colors) => ({
     borderTopRightRadius: RADII.card,
   },
   total: {
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
   },
   label: { flexGrow: 1, flexBasis: 76 },
+  cells: { flexGrow: 1.5, justifyContent: 'space-between' },
 }));

@@ -3,7 +3,6 @@ import {
   MAX_REPORT_DAY_COUNT,
   type ReportFilter,
   type ReportKind,
-  reportKindSchema,
   type StaffMember,
 } from '@bus/contract';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
@@ -13,15 +12,15 @@ import { StyleSheet, View } from 'react-native';
 import { useHasPermission } from '../../state/use-actor';
 import { useToday } from '../../state/use-server-time';
 import { IconButton } from '../../ui/button';
-import { ChipRow } from '../../ui/chip-row';
-import { Chip } from '../../ui/choice-group';
 import { getPresetRange } from '../../ui/date-range';
 import { DateRangeSheet } from '../../ui/date-range-sheet';
 import { Screen } from '../../ui/screen';
 import { SPACING } from '../../ui/theme';
+import { PrintDailySummaryButton } from '../printing/print-document-buttons';
 import { StaffPickerSheet } from '../staff/staff-picker-sheet';
 import { DailyReportView } from './daily-report-view';
 import { ExportButton } from './export-button';
+import { ReportTabs } from './report-tabs';
 import { SalesReportView } from './sales-report-view';
 
 const RANGE_PRESETS = ['today', 'yesterday', 'last7Days', 'last30Days', 'thisMonth', 'lastMonth'] as const;
@@ -57,22 +56,14 @@ export function ReportsScreen(): ReactNode {
               onPress={() => setOpenSheet('agent')}
             />
           )}
+          {kind === 'daily' && range.fromDate === range.toDate && (
+            <PrintDailySummaryButton date={range.fromDate} agentId={agent?.id} />
+          )}
           <ExportButton query={{ ...filter, kind }} />
         </View>
       }
     >
-      <View style={styles.kinds}>
-        <ChipRow label={t('reports.kindLabel')}>
-          {reportKindSchema.options.map((option) => (
-            <Chip
-              key={option}
-              label={t(`reports.kinds.${option}`)}
-              isSelected={option === kind}
-              onPress={() => setKind(option)}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      <ReportTabs kind={kind} onChange={setKind} />
       {kind === 'daily' ? (
         <DailyReportView filter={filter} onChooseDates={chooseDates} />
       ) : (
@@ -103,5 +94,4 @@ export function ReportsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
-  kinds: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
 });

@@ -5,12 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { formatDate, getDayOfMonth } from '../../i18n/format';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/list';
+import { Text } from '../../ui/text';
 import { BarChart } from './bar-chart';
 import { EmptyReportState } from './empty-report-state';
 import { openReportDetail } from './open-report-detail';
 import { RankingChart } from './ranking-chart';
 import { hasSalesOrRefunds } from './report-figures';
-import { COACH_COLUMNS, SALES_COLUMNS, TableHeading, TableRow, useTableColumns } from './report-table';
+import {
+  COACH_COLUMNS,
+  SALES_COLUMNS,
+  TableHeading,
+  TableRow,
+  TableTotal,
+  useTableColumns,
+} from './report-table';
 import { useGetSalesReportQuery } from './reports-api';
 import { SummaryCard } from './summary-card';
 
@@ -77,13 +85,7 @@ export function SalesReportView({ groupBy, filter, onChooseDates }: SalesReportV
           onPress={() => openReportDetail(name, { ...filter, ...getRowFilter(groupBy, row) })}
         />
         {report && row === rows.at(-1) && (
-          <TableRow
-            isTotal
-            label={t('reports.total')}
-            figures={report.totals}
-            columns={columns}
-            onPress={() => openReportDetail(t('reports.total'), filter)}
-          />
+          <TableTotal totals={report.totals} columns={columns} filter={filter} />
         )}
       </Column>
     );
@@ -103,6 +105,13 @@ export function SalesReportView({ groupBy, filter, onChooseDates }: SalesReportV
           renderChart={(loadedReport) => rows.length > 0 && <SalesChart report={loadedReport} />}
           onChooseDates={onChooseDates}
         />
+      }
+      footer={
+        rows.length > 0 && (
+          <Text variant="caption" color="secondaryText">
+            {t(groupBy === 'coach' ? 'reports.coachHelp' : 'reports.rowHelp')}
+          </Text>
+        )
       }
       emptyState={report && <EmptyReportState onChooseDates={onChooseDates} />}
       onRefresh={query.refetch}

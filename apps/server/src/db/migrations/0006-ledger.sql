@@ -25,8 +25,11 @@ create index ledger_entry_company_date_index on ledger_entry (company_id, busine
 create index ledger_entry_user_date_index on ledger_entry (user_id, business_date);
 -- A balance sums entries of all dates, which are scattered over the table, so it uses an index-only scan.
 create index ledger_entry_cash_index on ledger_entry (user_id) include (type, amount_cents) where method = 'cash';
-create index ledger_entry_ticket_index on ledger_entry (ticket_id);
+-- Only commission is looked up by ticket.
+create index ledger_entry_commission_index on ledger_entry (ticket_id) where type = 'commission';
 create index ledger_entry_trip_index on ledger_entry (trip_id);
+-- With the index above, this finds the entries of one coach.
+create index trip_coach_number_index on trip (company_id, coach_number);
 
 create function reject_ledger_change() returns trigger language plpgsql as $$
 begin

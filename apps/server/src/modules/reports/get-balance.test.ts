@@ -3,7 +3,7 @@ import { readBody } from '@bus/test/api-client';
 import { setClock, START_TIME } from '@bus/test/clock';
 import { createTestCompany } from '@bus/test/factories/companies';
 import { createCompanyWithTrip, createCost } from '@bus/test/factories/departures';
-import { getBalance } from '@bus/test/factories/money';
+import { createConfirmedDeposit, getBalance } from '@bus/test/factories/money';
 import { createSoldTicket } from '@bus/test/factories/tickets';
 import { setUpTestServer } from '@bus/test/server/set-up-test-server';
 
@@ -81,4 +81,17 @@ test('the list matches part of a name', async () => {
   expect((await listBalances(company.supervisor, { query: 'hoss' })).items).toMatchObject([
     { name: 'Arif Hossain' },
   ]);
+});
+
+test('a deleted user stays in the list until their balance is 0', async () => {
+  const company = await createTestCompany({ fareCents: 50_000 });
+  await createSoldTicket(company);
+  await readBody(company.admin.delete(`/v1/users/${company.agent.user.id}`));
+
+  const pageBeforeDeposit = await listBalances(company.supervisor, { query: 'Arif' });
+  await createConfirmedDeposit(company, { amountCents: 50_000 });
+  const pageAfterDeposit = await listBalances(company.supervisor, { query: 'Arif' });
+
+  expect(pageBeforeDeposit.items).toMatchObject([{ balanceCents: 50_000 }]);
+  expect(pageAfterDeposit.items).toEqual([]);
 });

@@ -55,10 +55,11 @@ export function listBalances(
   { db, actor }: ActorContext,
   page: SearchPageQuery,
 ): Promise<Page<BalanceSummary>> {
+  // PostgreSQL evaluates a subquery in the select list after the sort and limit, so it sums only this page.
+  const balanceCents = sql<number>`${selectBalance(db)}`;
   const balances = selectAccountHolders(db, actor.company.id)
-    .crossJoinLateral(selectBalance(db).as('balance'))
-    .select('balance.balanceCents')
+    .select(balanceCents.as('balanceCents'))
     .where(containsText('appUser.name', page.query))
-    .where((eb) => eb('appUser.archivedAt', 'is', null).or('balance.balanceCents', '<>', 0));
+    .where((eb) => eb('appUser.archivedAt', 'is', null).or(balanceCents, '<>', 0));
   return readPageByName(balances, 'appUser', page);
 }

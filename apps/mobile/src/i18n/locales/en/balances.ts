@@ -18,6 +18,11 @@ export const balances = {
   commission: 'Commission',
   periods: { day: 'Day', week: 'Week', month: 'Month' },
   currentPeriods: { day: 'Today', week: 'This week', month: 'This month' },
+  noCommission: {
+    day: 'No commission in the last {{periodCount}} days.',
+    week: 'No commission in the last {{periodCount}} weeks.',
+    month: 'No commission in the last {{periodCount}} months.',
+  },
   transactionFilters: { all: 'All', cash: 'Cash', commission: 'Commission' },
   noTransactions: 'No transactions yet',
   noTransactionsHelp: 'Each sale, refund, cost and deposit will be listed here.',

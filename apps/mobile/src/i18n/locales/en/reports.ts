@@ -6,7 +6,6 @@ export const reports = {
   filterByAgent: 'Filter by agent',
   changeDates: 'Dates: {{dates}}',
   export: 'Export to Excel',
-  exporting: 'Preparing the file',
   figures: {
     soldTicketCount: 'Tickets',
     grossSalesCents: 'Gross sales',
@@ -36,13 +35,16 @@ export const reports = {
   tripCount_one: '{{count}} trip',
   tripCount_other: '{{count}} trips',
   channels: {
-    cash: { name: 'Cash', source: 'In the drawer', description: 'Cash' },
-    card: { name: 'Card', source: 'Typed', description: 'Card, typed reference' },
-    qr: { name: 'QR', source: 'Typed', description: 'QR, typed reference' },
-    gateway: { name: 'Gateway QR', source: 'Confirmed', description: 'QR, confirmed by gateway' },
+    cash: { name: 'Cash', description: 'Cash' },
+    card: { name: 'Card', source: 'Typed ref', description: 'Card, typed reference' },
+    qr: { name: 'QR', source: 'Typed ref', description: 'QR, typed reference' },
+    gateway: { name: 'Gateway', source: 'Confirmed', description: 'QR, confirmed by gateway' },
   },
   typedReferencesHelp:
     'Staff typed the Card and QR references. Open those rows to check them against your statements.',
+  rowHelp: 'Tap a row to see its transactions.',
+  coachHelp:
+    'Margin is sales less refunds and costs paid on these dates. Load is the share of seats sold on trips that depart on these dates.',
   emptyTitle: 'Nothing on these dates',
   emptyMessage: 'Sales, refunds and costs appear here as they happen.',
   chooseDates: 'Choose other dates',
