@@ -1,5 +1,7 @@
 import { nodeFetch } from '@bus/test/api-client';
 import { createTestCompany } from '@bus/test/factories/companies';
+import { cancelTrip, createCompanyWithTrip } from '@bus/test/factories/departures';
+import { createConfirmedDeposit } from '@bus/test/factories/money';
 import { buildTicketEvent, createNotification } from '@bus/test/factories/notifications';
 import { createSoldTicket } from '@bus/test/factories/tickets';
 import { pressButton } from '@bus/test/mobile/actions';
@@ -51,6 +53,26 @@ test('an empty list can be checked again', async () => {
   await pressButton('Check again');
 
   expect(await screen.findByText('Trip delayed')).toBeOnTheScreen();
+});
+
+test("tapping a trip's cancellation opens the trip", async () => {
+  const { company, trip } = await createCompanyWithTrip();
+  await cancelTrip(company, trip);
+  await renderNotifications(company);
+
+  await pressButton(/^Trip cancelled/);
+
+  expect(await screen.findByText('Cumilla')).toBeOnTheScreen();
+});
+
+test("tapping a deposit's confirmation opens the deposit", async () => {
+  const company = await createTestCompany();
+  await createConfirmedDeposit(company, { reference: 'Slip 27' });
+  await renderNotifications(company);
+
+  await pressButton(/^Deposit confirmed/);
+
+  expect(await screen.findByText(/Slip 27/)).toBeOnTheScreen();
 });
 
 test('tapping a refund notification opens its ticket', async () => {
