@@ -32,17 +32,36 @@ async function createTicketPush() {
   return { company, pushData: { notificationId, refType, refId } };
 }
 
+/** Nothing on screen shows when the registration completes, so each attempt notifies again. */
+async function waitForNewPush(company, { push }) {
+  const previousCount = (await listPushes(push.pushToken)).length;
+  await waitFor(async () => {
+    await createNotification(company);
+    await runJobs();
+    expect((await listPushes(push.pushToken)).length).toBeGreaterThan(previousCount);
+  });
+}
+
 test('a signed-in device with the permission is sent pushes', async () => {
   const company = await createTestCompany();
 
   const device = await renderApp({ client: company.agent, device: createDeviceWithPushStatus('granted') });
 
-  // Nothing on screen shows when the registration completes, so each attempt notifies again.
-  await waitFor(async () => {
-    await createNotification(company);
-    await runJobs();
-    expect(await listPushes(device.push.pushToken)).not.toEqual([]);
-  });
+  await waitForNewPush(company, device);
+});
+
+test('a device is still sent pushes after a password change', async () => {
+  const company = await createTestCompany();
+  const device = createDeviceWithPushStatus('granted');
+  await renderApp({ client: company.agent, device, url: '/change-password' });
+  await waitForNewPush(company, device);
+  await fillField('Current password', TEST_PASSWORD);
+  await fillField('New password', 'new-password');
+
+  await pressButton('Set new password');
+  await screen.findByText('Password changed');
+
+  await waitForNewPush(company, device);
 });
 
 test('an arriving push updates the unread count', async () => {

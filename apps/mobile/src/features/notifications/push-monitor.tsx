@@ -1,9 +1,11 @@
 import { DEFAULT_LANGUAGE, languageSchema, pushDataSchema } from '@bus/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { api } from '../../api/api';
 import { useServices } from '../../services/services';
 import { useAppDispatch } from '../../state/core-state';
+import { selectToken } from '../../state/session-slice';
 import { useRegisterPushDeviceMutation } from './notifications-api';
 import { useOpenNotification } from './use-open-notification';
 import { usePushRegistration } from './use-push-registration';
@@ -14,14 +16,16 @@ export function PushMonitor(): null {
   const { push } = useServices();
   const { i18n } = useTranslation();
   const language = languageSchema.safeParse(i18n.language).data ?? DEFAULT_LANGUAGE;
+  const sessionToken = useSelector(selectToken);
   const registration = usePushRegistration();
   const [registerPushDevice] = useRegisterPushDeviceMutation();
   const openNotification = useOpenNotification();
 
+  // A password change replaces sessionToken, and the server deletes the previous session's registration.
   useEffect(() => {
-    if (registration.status === 'granted')
+    if (sessionToken !== null && registration.status === 'granted')
       void registerPushDevice({ pushToken: registration.pushToken, language });
-  }, [language, registerPushDevice, registration]);
+  }, [language, registerPushDevice, registration, sessionToken]);
 
   useEffect(() => {
     return push.subscribeToArrivals(() => {

@@ -50,7 +50,7 @@ export const accounts = {
     timeLeft: 'Expires in {{time}}',
     instructions:
       'Give it to them now: it works once and won’t be shown again. They tap “Forgot password?” on the sign-in screen, then “I have a code”.',
-    account: 'Company code {{companyCode}} · Username {{username}}',
+    account: 'Company code: {{companyCode}}\nUsername: {{username}}',
   },
   roles: {
     title: 'Roles',
@@ -62,8 +62,8 @@ export const accounts = {
     builtIn: 'Built-in',
     permissionCount_one: '{{count}} permission',
     permissionCount_other: '{{count}} permissions',
-    userCount_one: '{{count}} user',
-    userCount_other: '{{count}} users',
+    userCount_one: '{{count}}\u00a0user',
+    userCount_other: '{{count}}\u00a0users',
     builtInNotice: 'Built-in roles can’t be changed. Copy this one to make your own.',
     lockedNotice: 'This role allows things that yours doesn’t, so you can’t change it.',
     copy: 'Copy to a new role',
