@@ -112,7 +112,7 @@ test('a refund pressed offline says so, and is not sent after reconnecting', asy
   await setHasNetwork(false);
 
   await pressButton('Refund ৳500');
-  await screen.findByText(/^No connection\. Check/);
+  await screen.findByText(/Check Wi-Fi or mobile data/);
   await setHasNetwork(true);
   await restartApp('/', nodeFetch);
   await screen.findByText('Tickets sold');
