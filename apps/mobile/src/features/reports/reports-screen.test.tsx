@@ -2,7 +2,6 @@ import { setClock, START_TIME } from '@bus/test/clock';
 import { createTestCompany } from '@bus/test/factories/companies';
 import { createScriptedDay } from '@bus/test/factories/scripted-day';
 import { pressButton, pressControl } from '@bus/test/mobile/actions';
-import { createDeviceWithPrinter, listPrintedPages } from '@bus/test/mobile/printing';
 import { renderApp, setUpScreenTests } from '@bus/test/mobile/render-app';
 import { beforeAll, expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -129,17 +128,12 @@ test('a failure of the share sheet is reported', async () => {
   expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
 });
 
-test("the print button prints the day's summary", async () => {
-  const device = await renderApp({
-    client: company.agent,
-    url: '/reports',
-    device: await createDeviceWithPrinter(),
-  });
-  await screen.findByText('Transactions');
+test('the total row opens the figures of the whole report', async () => {
+  await renderReports(company.supervisor);
 
-  await pressButton('Print day’s summary');
+  await pressButton(/^Total,/);
 
-  await waitFor(() => expect(listPrintedPages(device)).toHaveLength(1));
+  expect(await screen.findByLabelText('Margin ৳3,550')).toBeOnTheScreen();
 });
 
 test('an empty report offers other dates', async () => {
