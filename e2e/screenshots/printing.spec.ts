@@ -88,7 +88,7 @@ test('the paper of a 10-seat ticket in five scripts', async ({ openApp }) => {
   const passengers = SEAT_NUMBERS.map((seatNumber, index) => ({
     seatNumber,
     name: NAMES[index % NAMES.length],
-    phone: '01700000123',
+    phone: '01750000123',
     gender: 'other',
   }));
   const ticket = await createSoldTicket(company, { seatNumbers: SEAT_NUMBERS, passengers });

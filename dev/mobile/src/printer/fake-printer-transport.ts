@@ -44,7 +44,7 @@ export function createFakePrinterTransport(): FakePrinterTransport {
     for (const listener of listeners) listener();
   }
 
-  function subscribe(listener: () => void): () => void {
+  function addListener(listener: () => void): () => void {
     listeners.add(listener);
     return () => listeners.delete(listener);
   }
@@ -55,7 +55,7 @@ export function createFakePrinterTransport(): FakePrinterTransport {
 
   function waitForStateChange(): Promise<void> {
     return new Promise((resolve) => {
-      const unsubscribe = subscribe(() => {
+      const unsubscribe = addListener(() => {
         unsubscribe();
         resolve();
       });
@@ -83,7 +83,7 @@ export function createFakePrinterTransport(): FakePrinterTransport {
 
   return {
     setFaults,
-    subscribe,
+    subscribe: addListener,
     getState: () => state,
     async findPrinters(onFound) {
       await requireBluetooth();
