@@ -5,8 +5,27 @@ const VARIANTS = {
   dark: { viewport: PHONE, colorScheme: 'dark' },
   small: { viewport: { width: 320, height: 568 }, colorScheme: 'light' },
   tablet: { viewport: { width: 800, height: 1100 }, colorScheme: 'light' },
+  'large-text': { viewport: PHONE, colorScheme: 'light', fontScale: 1.3 },
   light: { viewport: PHONE, colorScheme: 'light' },
 };
+
+/** Runs in the page. Emulates the system's font scale, which a browser does not apply. */
+function applyFontScale(fontScale) {
+  document.adoptedStyleSheets = [];
+  if (fontScale === 1) return;
+
+  const rules = [...document.querySelectorAll('[dir="auto"], input')].map((element, index) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.dataset.textIndex = index;
+    return `[data-text-index="${index}"] {
+      font-size: calc(${fontSize} * ${fontScale}) !important;
+      line-height: calc(${lineHeight} * ${fontScale}) !important;
+    }`;
+  });
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(rules.join(''));
+  document.adoptedStyleSheets = [styleSheet];
+}
 
 /** Saves `screenshots/<name>--<variant>.png` in light and dark. `name` is `<screen>--<state>`. */
 export async function captureScreen(page, name, { isMainScreen = false } = {}) {
@@ -17,6 +36,7 @@ export async function captureScreen(page, name, { isMainScreen = false } = {}) {
     await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.setViewportSize(VARIANTS[variant].viewport);
     await page.waitForTimeout(RENDER_DELAY_MS);
+    await page.evaluate(applyFontScale, VARIANTS[variant].fontScale ?? 1);
     await page.screenshot({ path: `screenshots/${name}--${variant}.png`, animations: 'disabled' });
   }
 }
