@@ -6,9 +6,8 @@ import {
   idSchema,
   searchPageQuerySchema,
   timestampInputSchema,
-  timestampSchema,
 } from './common';
-import { tripStatusSchema } from './trips';
+import { tripSchema } from './trips';
 
 export const MAX_SERIES_TRIP_COUNT = 366;
 
@@ -71,15 +70,7 @@ export const tripListQuerySchema = searchPageQuerySchema.extend({
 });
 export type TripListQuery = z.infer<typeof tripListQuerySchema>;
 
-export const scheduledTripSchema = z.object({
-  id: z.string(),
-  routeId: z.string(),
-  routeName: z.string(),
-  layoutId: z.string(),
-  coachType: z.string(),
-  coachNumber: z.string(),
-  departAt: timestampSchema,
-  status: tripStatusSchema,
+export const scheduledTripSchema = tripSchema.omit({ stops: true, cancelReason: true }).extend({
   laterTripCount: z.int().describe('How many trips of the same series follow this one.'),
 });
 export type ScheduledTrip = z.infer<typeof scheduledTripSchema>;

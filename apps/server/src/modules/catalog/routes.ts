@@ -1,5 +1,4 @@
 import type { Page, Route, RouteInput, SearchPageQuery } from '@bus/contract';
-import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { rejectDuplicate } from '../../db/errors';
 import { createId } from '../../db/ids';
@@ -22,9 +21,15 @@ function selectRoutes(db: Database, companyId: string) {
           .orderBy('routeStop.stopIndex'),
       ).as('stops'),
       eb
-        .selectFrom('fare')
-        .select(sql<number>`count(distinct (from_stop_id, to_stop_id))`.as('count'))
-        .whereRef('fare.routeId', '=', 'route.id')
+        .selectFrom(
+          eb
+            .selectFrom('fare')
+            .select(['fromStopId', 'toStopId'])
+            .distinct()
+            .whereRef('fare.routeId', '=', 'route.id')
+            .as('segment'),
+        )
+        .select(eb.fn.countAll<number>().as('count'))
         .$asScalar()
         .as('pricedSegmentCount'),
     ])

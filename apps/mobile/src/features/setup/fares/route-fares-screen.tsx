@@ -127,7 +127,7 @@ export function RouteFaresScreen(): ReactNode {
     <RecordLoader title={t('network.fares.title')} query={useGetRouteQuery(routeId)}>
       {(route) => (
         <SetupFormScreen<FareEdits, null>
-          title={route.name}
+          title={t('network.fares.routeTitle', { name: route.name })}
           subtitle={formatFareProgress(route)}
           initialValues={{}}
           validate={validateFareEdits}

@@ -96,7 +96,6 @@ export function ReturnRouteScreen(): ReactNode {
         >
           {() => (
             <>
-              <RouteFields />
               {route.pricedSegmentCount > 0 && (
                 <CheckboxRow
                   label={t('network.routes.copyFares')}
@@ -105,6 +104,7 @@ export function ReturnRouteScreen(): ReactNode {
                   onChange={setShouldCopyFares}
                 />
               )}
+              <RouteFields />
             </>
           )}
         </SetupFormScreen>
@@ -136,10 +136,9 @@ export function EditRouteScreen(): ReactNode {
         >
           {({ dirty }) => (
             <>
+              <Notice tone="primary" icon={Info} message={t('network.routes.editNotice')} />
               <RouteFields />
-              {dirty ? (
-                <Notice tone="primary" icon={Info} message={t('network.routes.editNotice')} />
-              ) : (
+              {!dirty && (
                 <Button
                   variant="tinted"
                   icon={ArrowLeftRight}

@@ -120,7 +120,7 @@ export const network = {
     copyFares: 'Use the same fares',
     copyFaresHint: 'Copies the fares of {{name}}.',
     editNotice:
-      'Future trips take these changes, except those that have tickets or a delay. Fares are deleted where a stop is removed or the order is reversed.',
+      'Changes apply to future trips without tickets or a delay. Removing or reordering stops deletes the fares that no longer fit.',
     delete: 'Delete route',
     deleteMessage: 'Its fares are deleted too. Past trips and tickets are kept.',
   },
@@ -139,7 +139,7 @@ export const network = {
     nameHint: 'Agents see it in search, such as AC or Non-AC.',
     duplicate: 'Another coach layout already has this name.',
     preset: 'Start from',
-    presets: { twoPlusTwo: '2+2', twoPlusOne: '2+1', fiveSeatBackRow: '2+2, five at the back' },
+    presets: { twoPlusTwo: '2+2', twoPlusOne: '2+1', fiveSeatBackRow: '5 at back' },
     rows: 'Rows',
     addRow: 'Add a row',
     removeRow: 'Remove a row',
@@ -162,6 +162,7 @@ export const network = {
   },
   fares: {
     title: 'Fares',
+    routeTitle: 'Fares · {{name}}',
     emptyMessage: 'Fares belong to a route, so add a route first.',
     progress_one: '{{pricedCount}} of {{count}} sub-route priced',
     progress_other: '{{pricedCount}} of {{count}} sub-routes priced',

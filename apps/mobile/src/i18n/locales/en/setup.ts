@@ -9,7 +9,8 @@ export const setup = {
     },
     seatsTaken: {
       title: 'Seats are already taken',
-      message: 'Nothing was changed, because it would affect tickets or blocked seats on these trips.',
+      message:
+        'Nothing was changed, because it would affect tickets or blocked seats on these trips. To delay or cancel one, or change its coach, use Departures.',
     },
     more: 'There are more besides these.',
     types: { counter: 'Counter', fare: 'Fares', route: 'Route', trip: 'Trip', user: 'User' },

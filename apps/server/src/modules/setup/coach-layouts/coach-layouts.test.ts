@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { readBody } from '@bus/test/api-client';
 import { advanceClock } from '@bus/test/clock';
 import { createEmptyCompany, createTestCompany } from '@bus/test/factories/companies';
+import { blockSeats } from '@bus/test/factories/departures';
 import { buildLayoutInput, createLayout, createTrip, listItems } from '@bus/test/factories/network';
 import { buildHoldInput, createHold, createSoldTicket, getSeatMap } from '@bus/test/factories/tickets';
 import { setUpTestServer } from '@bus/test/server/set-up-test-server';
@@ -104,4 +105,11 @@ test('a past trip keeps the seat map of its deleted layout', async () => {
   await readBody(company.admin.delete(`/v1/coach-layouts/${company.layout.id}`));
 
   expect((await getSeatMap(company.agent, trip)).seats).toHaveLength(40);
+});
+
+test('a blocked seat cannot be removed', async () => {
+  const company = await createTestCompany();
+  await blockSeats(company, await createTrip(company), { seatNumbers: ['J1'] });
+
+  expect((await removeLastRow(company)).body.code).toBe('RECORD_IN_USE');
 });

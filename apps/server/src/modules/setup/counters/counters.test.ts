@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { readBody } from '@bus/test/api-client';
-import { createEmptyCompany, createTestCompany } from '@bus/test/factories/companies';
+import { createEmptyCompany, createSignedInUser, createTestCompany } from '@bus/test/factories/companies';
 import { createStop, listItems } from '@bus/test/factories/network';
 import { setUpTestServer } from '@bus/test/server/set-up-test-server';
 
@@ -20,6 +20,18 @@ test('shouldAssignToSelf gives the admin an existing counter', async () => {
   await admin.patch(`/v1/counters/${counter.id}`, { shouldAssignToSelf: true });
 
   expect((await admin.get('/v1/sessions/current')).body.counter).toEqual(counter);
+});
+
+test('shouldAssignToSelf requires users.manage', async () => {
+  const company = await createTestCompany();
+  const role = await readBody(
+    company.admin.post('/v1/roles', { name: 'Planner', permissions: ['setup.manage'] }),
+  );
+  const planner = await createSignedInUser(company, { roleId: role.id, counterId: null });
+
+  const response = await planner.patch(`/v1/counters/${company.counter.id}`, { shouldAssignToSelf: true });
+
+  expect(response.status).toBe(403);
 });
 
 test('a counter can move to another stop', async () => {

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { readBody } from '@bus/test/api-client';
 import { advanceClock } from '@bus/test/clock';
 import { createTestCompany } from '@bus/test/factories/companies';
+import { delayTrip } from '@bus/test/factories/departures';
 import {
   buildRouteStops,
   createStop,
@@ -169,4 +170,14 @@ test('a return route copies the reversed fares between its own stops', async () 
   expect(await listItems(company, '/v1/fares', { routeId: route.id })).toMatchObject([
     { fromStopId: chattogram.id, toStopId: dhaka.id, amountCents: 50_000 },
   ]);
+});
+
+test('a delayed trip keeps its stops', async () => {
+  const company = await createTestCompany();
+  const trip = await createTrip(company);
+  await delayTrip(company, trip, 30);
+
+  await editStops(company, company.stops.slice(1));
+
+  expect(await listTripStopNames(company, trip.id)).toHaveLength(3);
 });

@@ -62,3 +62,14 @@ test('a trip is never both deleted and concurrently held', async () => {
     expect(responses.filter((response) => response.status < 300)).toHaveLength(1);
   }
 });
+
+test('a refund that is due can be paid after its trip is deleted', async () => {
+  const company = await createTestCompany();
+  const ticket = await createSoldTicket(company);
+  const { refunds } = await readBody(company.agent.post(`/v1/tickets/${ticket.id}/cancel`));
+  await readBody(company.admin.delete(`/v1/trips/${ticket.tripId}`));
+
+  const response = await company.agent.post(`/v1/refunds/${refunds[0].id}/pay`, { method: 'cash' });
+
+  expect(response.body.status).toBe('paid');
+});

@@ -127,3 +127,14 @@ test('a time that has passed is invalid', async () => {
 
   expect(response.body.details.fields).toMatchObject([{ field: 'time' }]);
 });
+
+test('a new layout on a trip with a ticket notifies its agent', async () => {
+  const company = await createTestCompany();
+  const { tripId } = await createSoldTicket(company);
+  const layout = await createLayout(company, { name: 'Non-AC' });
+
+  await company.admin.patch(`/v1/trips/${tripId}`, { layoutId: layout.id });
+
+  const { items } = await readBody(company.agent.get('/v1/notifications'));
+  expect(items).toMatchObject([{ kind: 'layout_changed', refId: tripId }]);
+});

@@ -14,9 +14,17 @@ import { getCoachLayout } from '../../catalog/coach-layouts';
 import { getRoute } from '../../catalog/routes';
 import { assertTripOpen } from '../../trips/departure-rules';
 import { getTrip } from '../../trips/get-trip';
+import { notifyDisruption } from '../../trips/notify-disruption';
+import { getTripRecord } from '../../trips/queries';
 import { replaceTripStops, updateTrip } from '../../trips/schedule';
 import { assertNotInUse } from '../record-in-use';
-import { canReplaceStops, hasOccupiedSeatOutside, listBlockingTrips, selectTripsById } from '../trip-usage';
+import {
+  canReplaceStops,
+  hasActiveTicket,
+  hasOccupiedSeatOutside,
+  listBlockingTrips,
+  selectTripsById,
+} from '../trip-usage';
 import { type EditableTrip, lockTripsInScope } from './lock-trips-in-scope';
 import { resolveDepartureTime } from './resolve-departure-time';
 
@@ -79,6 +87,20 @@ async function rebuildTripStops(context: ActorTransactionContext, trips: Editabl
   }
 }
 
+/** Only trips with tickets notify, or one edit of a series could send hundreds of notifications. */
+async function notifyLayoutChanges(context: ActorTransactionContext, trips: EditableTrip[]): Promise<void> {
+  const { db, actor, clock } = context;
+  const ticketedTrips = await selectTripsById(context, trips)
+    .select('trip.id')
+    .where(hasActiveTicket(clock.now()))
+    .execute();
+  for (const { id } of ticketedTrips) {
+    const trip = await getTripRecord(db, actor.company.id, id);
+    const { coachType, coachNumber } = trip;
+    await notifyDisruption(context, trip, { kind: 'layout_changed', coachType, coachNumber });
+  }
+}
+
 export async function editTrips(
   context: ActorTransactionContext,
   tripId: string,
@@ -104,5 +126,10 @@ export async function editTrips(
     .map(({ trip }) => trip);
   await rebuildTripStops(context, movedTrips);
   for (const { trip } of edits) await updateTrip(db, actor.company, trip);
+
+  const tripsWithNewLayout = edits
+    .filter(({ oldTrip, trip }) => trip.layoutId !== oldTrip.layoutId)
+    .map(({ trip }) => trip);
+  await notifyLayoutChanges(context, tripsWithNewLayout);
   return getTrip(context, tripId);
 }
