@@ -18,6 +18,7 @@ export const ANY_STOP_BOARDING_PERMISSIONS: Permission[] = ['manifests.view', 'd
 export const departureListQuerySchema = pageQuerySchema.extend({
   date: dateSchema,
   stopId: idSchema.optional().describe('Without it, each trip is listed at its first stop.'),
+  status: z.enum(['all', 'open']).default('all').describe('`open` omits departed and cancelled trips.'),
 });
 export type DepartureListQuery = z.infer<typeof departureListQuerySchema>;
 

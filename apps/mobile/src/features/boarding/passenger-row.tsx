@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useServices } from '../../services/services';
 import { Badge } from '../../ui/badge';
+import { Column } from '../../ui/layout';
 import { useColors } from '../../ui/theme';
 import { showErrorToast, showWarningToast } from '../../ui/toast';
 import { ContactRow } from '../departures/contact-row';
@@ -56,7 +57,11 @@ export function PassengerRow({ tripId, passenger, canBoard }: PassengerRowProps)
         phone={passenger.phone}
         subtitle={t('boarding.destination', { stopName: passenger.droppingStopName })}
         accessibilityLabel={t('boarding.passengerLabel', { seatNumber, name, status: statusLabel })}
-        leading={<Badge tone="primary" label={seatNumber} />}
+        leading={
+          <Column align="center" style={{ minWidth: 36 }}>
+            <Badge tone="primary" label={seatNumber} />
+          </Column>
+        }
         trailing={
           isLoading ? (
             <ActivityIndicator color={colors.primary} />

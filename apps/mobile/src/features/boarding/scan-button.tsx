@@ -5,11 +5,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
 import { ErrorNotice } from '../../ui/notice';
 import { ScannerSheet } from '../scanner/scanner-sheet';
 import { useBoardPassengersMutation } from './boarding-api';
 import { ScanResult } from './scan-result';
 
+// Reserved between scans, so that the viewfinder does not move.
+const RESULT_HEIGHT = 92;
 const NOT_FOUND_RESULT: BoardingResult = { outcome: 'not_found', ticket: null };
 
 function BoardingScannerSheet({ tripId, onClose }: { tripId: string; onClose: () => void }): ReactNode {
@@ -42,8 +45,10 @@ function BoardingScannerSheet({ tripId, onClose }: { tripId: string; onClose: ()
       onScan={handleScan}
       onClose={onClose}
     >
-      {lastScan.data && <ScanResult result={lastScan.data} onOpenTicket={openTicket} />}
-      <ErrorNotice error={lastScan.error} />
+      <Column style={{ minHeight: RESULT_HEIGHT }}>
+        {lastScan.data && <ScanResult result={lastScan.data} onOpenTicket={openTicket} />}
+        <ErrorNotice error={lastScan.error} />
+      </Column>
     </ScannerSheet>
   );
 }

@@ -53,8 +53,11 @@ export function ScanResult({ result: { outcome, ticket }, onOpenTicket }: ScanRe
   };
 
   return (
-    <Card style={{ padding: SPACING.md, backgroundColor: colors[background] }}>
-      <Row gap="md">
+    <Card
+      justify="center"
+      style={{ flexGrow: 1, padding: SPACING.md, paddingRight: 0, backgroundColor: colors[background] }}
+    >
+      <Row>
         <Icon icon={icon} color={foreground} size={32} />
         <Column accessible role="alert" aria-live="assertive" isFlexible>
           <Text variant="heading" color={foreground}>

@@ -5,7 +5,7 @@ export const { useListDeparturesInfiniteQuery, useGetTripQuery } = api.injectEnd
   endpoints: (build) => ({
     listDepartures: build.infiniteQuery<
       Page<Departure>,
-      Pick<DepartureListQuery, 'date' | 'stopId'>,
+      Pick<DepartureListQuery, 'date' | 'stopId' | 'status'>,
       string | null
     >({
       infiniteQueryOptions: CURSOR_PAGING,

@@ -1,4 +1,4 @@
-import { createCompanyWithTrip, delayTrip } from '@bus/test/factories/departures';
+import { createCompanyWithTrip, delayTrip, markDeparted } from '@bus/test/factories/departures';
 import { createRoute, createTrip } from '@bus/test/factories/network';
 import { createSoldTicket } from '@bus/test/factories/tickets';
 import { pressButton, pressControl } from '@bus/test/mobile/actions';
@@ -47,4 +47,14 @@ test('an agent cannot choose another stop', async () => {
   await screen.findByText('No departures on this day');
 
   expect(screen.queryByRole('radio', { name: 'All trips' })).toBeNull();
+});
+
+test('Show upcoming only hides a departed trip', async () => {
+  const { company, trip } = await createCompanyWithTrip({ hoursUntilDeparture: 2 });
+  await markDeparted(company, trip);
+  await renderApp({ client: company.agent, url: '/departures' });
+
+  await pressButton('Show upcoming only');
+
+  expect(await screen.findByText('No more departures on this day')).toBeOnTheScreen();
 });

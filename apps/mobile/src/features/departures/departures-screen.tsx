@@ -14,13 +14,14 @@ import { usePolling } from '../../api/use-polling';
 import { formatCoach, formatDate } from '../../i18n/format';
 import { useActor, useHasPermission } from '../../state/use-actor';
 import { useToday } from '../../state/use-server-time';
-import { Button } from '../../ui/button';
+import { Button, LinkButton } from '../../ui/button';
 import { ChipRow } from '../../ui/chip-row';
 import { Chip } from '../../ui/choice-group';
 import { DateStrip } from '../../ui/date-strip';
 import { EmptyState } from '../../ui/empty-state';
 import { Card, Column, Row } from '../../ui/layout';
 import { PagedList } from '../../ui/list';
+import { SectionHeader } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -75,8 +76,12 @@ export function DeparturesScreen(): ReactNode {
   const counterStop = counter && { id: counter.stopId, name: counter.stopName };
   const [date, setDate] = useState(useToday());
   const [stop, setStop] = useState<StopReference | null>(counterStop);
+  const [isOpenOnly, setIsOpenOnly] = useState(false);
   const [isPickingStop, setIsPickingStop] = useState(false);
-  const query = useListDeparturesInfiniteQuery({ date, stopId: stop?.id }, usePolling(MINUTE_MS));
+  const query = useListDeparturesInfiniteQuery(
+    { date, stopId: stop?.id, status: isOpenOnly ? 'open' : 'all' },
+    usePolling(MINUTE_MS),
+  );
   const nextDate = addDays(date, 1);
 
   return (
@@ -101,12 +106,21 @@ export function DeparturesScreen(): ReactNode {
                 />
               </ChipRow>
             )}
+            <SectionHeader
+              title={formatDate(date)}
+              action={
+                <LinkButton
+                  label={t(isOpenOnly ? 'departures.showAll' : 'departures.showOpen')}
+                  onPress={() => setIsOpenOnly(!isOpenOnly)}
+                />
+              }
+            />
           </>
         }
         emptyState={
           <EmptyState
             icon={BusFront}
-            title={t('departures.emptyTitle')}
+            title={t(isOpenOnly ? 'departures.noneOpenTitle' : 'departures.emptyTitle')}
             message={t('departures.emptyMessage')}
             action={
               <Button

@@ -1,10 +1,14 @@
 import type { Trip } from '@bus/contract';
 import { t } from 'i18next';
-import { formatCoach, formatDateTime } from '../../i18n/format';
+import { formatDateTime } from '../../i18n/format';
 
-/** "Today 10:00 · Chattogram · AC · Coach 301" */
+/** "Today 10:00 · Chattogram · Coach 301" */
 export function formatTripSummary(trip: Trip, today: string): string {
-  return [formatDateTime(trip.departAt, today), trip.stops.at(-1)?.name, formatCoach(trip)].join(' · ');
+  return t('departures.summary', {
+    departure: formatDateTime(trip.departAt, today),
+    destination: trip.stops.at(-1)?.name,
+    coachNumber: trip.coachNumber,
+  });
 }
 
 /** "Dhaka to Cumilla" */

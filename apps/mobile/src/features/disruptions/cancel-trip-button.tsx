@@ -1,3 +1,4 @@
+import type { Trip } from '@bus/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,10 +7,13 @@ import { showSuccessToast } from '../../ui/toast';
 import { useCancelTripMutation } from './disruptions-api';
 import { ReasonSheet } from './reason-sheet';
 
-export function CancelTripButton({ tripId }: { tripId: string }): ReactNode {
+export function CancelTripButton({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const [cancelTrip, mutation] = useCancelTripMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const lastReachedStop = trip.stops
+    .filter((stop) => stop.stopIndex > 0 && stop.status === 'departed')
+    .at(-1);
 
   function closeSheet(): void {
     setIsSheetOpen(false);
@@ -17,7 +21,7 @@ export function CancelTripButton({ tripId }: { tripId: string }): ReactNode {
   }
 
   async function submitCancellation(reason: string): Promise<void> {
-    const { error } = await cancelTrip({ tripId, reason });
+    const { error } = await cancelTrip({ tripId: trip.id, reason });
     if (error !== undefined) return;
     closeSheet();
     showSuccessToast(t('disruptions.cancel.done'));
@@ -35,6 +39,7 @@ export function CancelTripButton({ tripId }: { tripId: string }): ReactNode {
         <ReasonSheet
           title={t('disruptions.cancel.title')}
           message={t('disruptions.cancel.message')}
+          warning={lastReachedStop && t('disruptions.cancel.reachedStop', { stopName: lastReachedStop.name })}
           submitLabel={t('disruptions.cancel.submit')}
           submitVariant="danger"
           error={mutation.error}

@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../ui/form/form-sheet';
 import { FormTextField } from '../../ui/form/form-text-field';
 import { validateWithSchema } from '../../ui/form/validation';
+import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 
 interface ReasonSheetProps {
   title: string;
   /** The consequence of submitting. */
   message: string;
+  warning?: string;
   submitLabel: string;
   submitVariant?: 'filled' | 'danger';
   error: unknown;
@@ -19,7 +21,7 @@ interface ReasonSheetProps {
 }
 
 /** Confirms an action that requires a reason. */
-export function ReasonSheet({ message, onSubmit, ...sheetProps }: ReasonSheetProps): ReactNode {
+export function ReasonSheet({ message, warning, onSubmit, ...sheetProps }: ReasonSheetProps): ReactNode {
   const { t } = useTranslation();
   const formik = useFormik({
     initialValues: { reason: '' },
@@ -30,6 +32,7 @@ export function ReasonSheet({ message, onSubmit, ...sheetProps }: ReasonSheetPro
   return (
     <FormSheet {...sheetProps} formik={formik}>
       <Text color="secondaryText">{message}</Text>
+      {warning !== undefined && <Notice message={warning} />}
       <FormTextField name="reason" label={t('disruptions.reason')} maxLength={MAX_DISRUPTION_REASON_LENGTH} />
     </FormSheet>
   );

@@ -26,7 +26,7 @@ function ActionTile({
 }): ReactNode {
   return (
     <Touchable aria-label={label} onPress={onPress} style={useStyles().tile}>
-      <IconTile icon={icon} size={36} />
+      <IconTile icon={icon} size={32} />
       <Text variant="detailStrong" isFlexible>
         {label}
       </Text>

@@ -1,5 +1,5 @@
 import { formatPnr } from '@bus/contract';
-import { TODAY } from '@bus/test/clock';
+import { advanceClock, TODAY } from '@bus/test/clock';
 import { cancelTrip, createCompanyWithTrip, getTrip } from '@bus/test/factories/departures';
 import { createSoldTicket } from '@bus/test/factories/tickets';
 import { fillField, pressButton, pressControl } from '@bus/test/mobile/actions';
@@ -97,4 +97,22 @@ test('an agent sees why a trip is cancelled, without its passengers', async () =
 
   expect(await screen.findByText('This trip is cancelled: Engine failure')).toBeOnTheScreen();
   expect(screen.queryByText('Still waiting')).toBeNull();
+});
+
+test('the cancellation sheet names the last stop that counts as reached', async () => {
+  const { company, trip } = await createCompanyWithTrip({ hoursUntilDeparture: 1 });
+  await advanceClock({ hours: 4 });
+  await renderApp({ client: company.supervisor, url: `/trips/${trip.id}` });
+
+  await pressButton('Cancel trip');
+
+  expect(await screen.findByText(/^Passengers going no further than Cumilla/)).toBeOnTheScreen();
+});
+
+test("Sell a ticket opens the seat map from the counter's stop to the last stop", async () => {
+  await renderTrip('agent');
+
+  await pressButton('Sell a ticket');
+
+  expect(await screen.findByText(/Dhaka Sayedabad – Chattogram/)).toBeOnTheScreen();
 });

@@ -16,6 +16,7 @@ import { Screen, ScreenContent } from '../../ui/screen';
 import { useGetTripQuery } from '../departures/departures-api';
 import { CancelTripButton } from '../disruptions/cancel-trip-button';
 import { WaitingTickets } from '../disruptions/waiting-tickets';
+import { SellButton } from './sell-button';
 import { TripActions } from './trip-actions';
 import { TripTimeline } from './trip-timeline';
 import { openBoardingList, useBoardableStops } from './use-boardable-stops';
@@ -24,6 +25,7 @@ const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
 function TripDetails({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
+  const canSell = useHasPermission('tickets.sell');
   const canManage = useHasPermission('departures.manage');
   const canViewPassengers = useHasPermission(['departures.manage', 'manifests.view']);
   const isCancelled = trip.status === 'cancelled';
@@ -37,7 +39,8 @@ function TripDetails({ trip }: { trip: Trip }): ReactNode {
       <TripActions trip={trip} canChangeTrip={canChangeTrip} />
       <SectionHeader title={t('departures.stops')} />
       <TripTimeline trip={trip} />
-      {canChangeTrip && <CancelTripButton tripId={trip.id} />}
+      {canSell && <SellButton trip={trip} />}
+      {canChangeTrip && <CancelTripButton trip={trip} />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { Icon } from '../../ui/icon';
 import { Card, Column, Row } from '../../ui/layout';
 import { StopMarker } from '../../ui/stop-marker';
 import { Text } from '../../ui/text';
-import { createStyles, SPACING } from '../../ui/theme';
+import { createStyles, MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { DepartureStatusBadge, DepartureTime } from '../departures/departure-status';
 import { openBoardingList, useBoardableStops } from './use-boardable-stops';
@@ -69,5 +69,5 @@ const useStyles = createStyles((colors) => ({
   track: { paddingTop: SPACING.xs },
   leg: { flex: 1, width: 2, marginBottom: -SPACING.xs, backgroundColor: colors.divider },
   startedLeg: { backgroundColor: colors.primary },
-  details: { minHeight: 48, paddingBottom: SPACING.lg },
+  details: { minHeight: MIN_TOUCH_SIZE, paddingBottom: SPACING.xl },
 }));

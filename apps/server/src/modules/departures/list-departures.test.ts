@@ -42,6 +42,14 @@ test('a cancelled trip stays in the list', async () => {
   expect(await listDepartures(company.supervisor)).toMatchObject([{ status: 'cancelled' }]);
 });
 
+test('status=open omits departed and cancelled trips', async () => {
+  const { company, trip } = await createCompanyWithTrip();
+  await markDeparted(company, await createTrip(company));
+  await cancelTrip(company, await createTrip(company));
+
+  expect(await listDepartures(company.agent, { status: 'open' })).toMatchObject([{ id: trip.id }]);
+});
+
 test('a 23:30 coach is listed at its 01:45 stop under the next date', async () => {
   const { company } = await createCompanyWithTrip({ departAt: `${TODAY}T23:30:00+06:00` });
 

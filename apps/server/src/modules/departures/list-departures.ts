@@ -75,7 +75,7 @@ function selectDepartures(db: Database, companyId: string, now: Date) {
 /** Lists the departures scheduled on `date`. Today's list includes an earlier date's that has not yet departed. */
 export async function listDepartures(
   { db, actor, clock }: ActorContext,
-  { date, stopId: requestedStopId, cursor, limit }: DepartureListQuery,
+  { date, stopId: requestedStopId, status, cursor, limit }: DepartureListQuery,
 ): Promise<Page<Departure>> {
   const { id: companyId, timezone } = actor.company;
   const stopId = resolveStopId(actor, requestedStopId);
@@ -92,6 +92,7 @@ export async function listDepartures(
     .orderBy('tripStop.scheduledAt')
     .orderBy('trip.id')
     .limit(limit + 1);
+  if (status === 'open') query = query.where((eb) => eb.exists(sameStopIfOpen));
   if (stopId === undefined) {
     query = query
       .where('tripStop.stopIndex', '=', 0)

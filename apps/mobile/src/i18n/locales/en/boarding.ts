@@ -55,7 +55,7 @@ export const boarding = {
     },
     cancelled: {
       title: 'Ticket cancelled',
-      message: 'It was cancelled, refunded or replaced, and isn’t valid for travel.',
+      message: 'It was cancelled, refunded or replaced.',
     },
     not_found: { title: 'Ticket not found', message: 'This code isn’t one of your company’s tickets.' },
   },

@@ -18,6 +18,8 @@ export const disruptions = {
     title: 'Cancel this trip?',
     message:
       'Sales stop, and holds and bookings are cancelled. Paid passengers get a full refund or a free reschedule. This can’t be undone.',
+    reachedStop:
+      'Passengers going no further than {{stopName}} count as arrived and get no refund. If the coach never got there, save a delay first.',
     submit: 'Yes, cancel trip',
     done: 'Trip cancelled.',
   },
@@ -55,7 +57,7 @@ export const disruptions = {
     displaced_other: '{{count}} passengers need a new seat',
     assignAll: 'Assign all',
     hold: 'Held at a counter',
-    chooseSeat: 'Choose seat',
+    chooseSeat: 'Choose',
     seatTitle: 'New seat for {{seatNumber}}',
     clearSeat: 'Clear this choice',
     tooFewSeats:
