@@ -32,8 +32,6 @@ export async function captureScreen(page, name, { isMainScreen = false } = {}) {
   // "light" comes last, which leaves the page as the test had it.
   for (const variant of isMainScreen ? Object.keys(VARIANTS) : ['dark', 'light']) {
     await page.emulateMedia({ colorScheme: VARIANTS[variant].colorScheme });
-    // A resize in the same frame can make the page miss the color scheme's change event.
-    await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.setViewportSize(VARIANTS[variant].viewport);
     await page.waitForTimeout(RENDER_DELAY_MS);
     await page.evaluate(applyFontScale, VARIANTS[variant].fontScale ?? 1);

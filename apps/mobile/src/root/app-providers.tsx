@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider } from 'react-redux';
 import { api } from '../api/api';
@@ -9,10 +10,12 @@ import { restorePrinterSettings } from '../features/printing/printer-settings-sl
 import { restoreSession } from '../features/session/stored-session';
 import { i18n } from '../i18n/i18n';
 import { type Services, ServicesContext } from '../services/services';
+import { IsDarkThemeContext } from '../ui/theme';
 import { createAppStore } from './store';
 
 export function AppProviders({ services, children }: { services: Services; children: ReactNode }): ReactNode {
   const [store] = useState(() => createAppStore(services));
+  const colorScheme = useColorScheme();
 
   useEffect(() => {
     void Promise.all([
@@ -30,7 +33,9 @@ export function AppProviders({ services, children }: { services: Services; child
     <ServicesContext value={services}>
       <Provider store={store}>
         <I18nextProvider i18n={i18n}>
-          <KeyboardProvider>{children}</KeyboardProvider>
+          <IsDarkThemeContext value={colorScheme === 'dark'}>
+            <KeyboardProvider>{children}</KeyboardProvider>
+          </IsDarkThemeContext>
         </I18nextProvider>
       </Provider>
     </ServicesContext>

@@ -1,4 +1,5 @@
-import { type ImageStyle, type TextStyle, useColorScheme, type ViewStyle } from 'react-native';
+import { createContext, use } from 'react';
+import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
 
 const LIGHT_COLORS = {
   background: '#F3F5F9',
@@ -77,8 +78,11 @@ export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: Colo
   danger: { foreground: 'danger', background: 'dangerTint' },
 };
 
+/** One subscription to the system's color scheme provides this, so that all components switch together. */
+export const IsDarkThemeContext = createContext(false);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return use(IsDarkThemeContext) ? DARK_COLORS : LIGHT_COLORS;
 }
 
 /** Builds a component's styles once per theme, and returns the hook that picks the current ones. */
@@ -88,6 +92,6 @@ export function createStyles<Styles extends Record<string, ViewStyle | TextStyle
   const lightStyles = buildStyles(LIGHT_COLORS);
   const darkStyles = buildStyles(DARK_COLORS);
   return function useStyles(): Styles {
-    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+    return use(IsDarkThemeContext) ? darkStyles : lightStyles;
   };
 }
