@@ -36,7 +36,8 @@ export function createApiClient({ token, serverUrl } = {}) {
 
   return {
     token,
-    get: (path, query) => sendRequest('GET', query ? `${path}?${new URLSearchParams(query)}` : path),
+    get: (path, query, headers) =>
+      sendRequest('GET', query ? `${path}?${new URLSearchParams(query)}` : path, undefined, headers),
     post: (path, body, headers) => sendRequest('POST', path, body, headers),
     put: (path, body, headers) => sendRequest('PUT', path, body, headers),
     patch: (path, body, headers) => sendRequest('PATCH', path, body, headers),

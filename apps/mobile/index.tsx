@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { connectivity } from './src/adapters/connectivity';
 import { createFileSharing } from './src/adapters/file-sharing';
 import { haptics } from './src/adapters/haptics';
+import { localization } from './src/adapters/localization';
 import { createEncryptedDatabaseFile } from './src/adapters/offline-cache/encrypted-database-file';
 import { createSqlOfflineCache } from './src/adapters/offline-cache/sql-offline-cache';
 import { blePrinterTransport } from './src/adapters/printer/ble-printer-transport';
@@ -29,6 +30,7 @@ const services: Services = {
   connectivity,
   fileSharing: createFileSharing(),
   haptics,
+  localization,
   offlineCache: createSqlOfflineCache(createEncryptedDatabaseFile(secureStore)),
   printerTransport: Platform.OS === 'ios' ? blePrinterTransport : classicPrinterTransport,
   push: createPush(),

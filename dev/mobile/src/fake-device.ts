@@ -3,6 +3,7 @@ import { createFakeConnectivity, type FakeConnectivity } from './fake-connectivi
 import { createFakeFileSharing, type FakeFileSharing } from './fake-file-sharing';
 import { createFakeHaptics, type FakeHaptics } from './fake-haptics';
 import { createFakeKeyValueStore } from './fake-key-value-store';
+import { createFakeLocalization } from './fake-localization';
 import { createFakeOfflineCache } from './fake-offline-cache';
 import { createFakePush, type FakePush } from './fake-push';
 import { createFakeQrScanner, type FakeQrScanner } from './fake-qr-scanner';
@@ -26,6 +27,7 @@ export function createFakeDevice(): FakeDevice {
     connectivity: createFakeConnectivity(),
     fileSharing: createFakeFileSharing(),
     haptics: createFakeHaptics(),
+    localization: createFakeLocalization(),
     printerTransport: createFakePrinterTransport(),
     offlineCache: createFakeOfflineCache(createFakeKeyValueStore()),
     push: createFakePush(),

@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { api } from '../api/api';
 import { monitorConnection } from '../api/monitor-connection';
 import { restorePendingRequests } from '../api/pending-requests';
+import { restoreLanguage } from '../features/language/stored-language';
 import { restorePrinterSettings } from '../features/printing/printer-settings-slice';
 import { restoreSession } from '../features/session/stored-session';
 import { i18n } from '../i18n/i18n';
@@ -19,6 +20,7 @@ export function AppProviders({ services, children }: { services: Services; child
 
   useEffect(() => {
     void Promise.all([
+      store.dispatch(restoreLanguage()),
       store.dispatch(restorePendingRequests()),
       store.dispatch(restorePrinterSettings()),
     ]).then(() => store.dispatch(restoreSession()));

@@ -3,6 +3,7 @@ import type { Connectivity } from './connectivity';
 import type { FileSharing } from './file-sharing';
 import type { Haptics } from './haptics';
 import type { KeyValueStore } from './key-value-store';
+import type { Localization } from './localization';
 import type { PrinterTransport } from './printer-transport';
 import type { OfflineCache } from './offline-cache';
 import type { Push } from './push';
@@ -20,6 +21,7 @@ export interface Services {
   connectivity: Connectivity;
   fileSharing: FileSharing;
   haptics: Haptics;
+  localization: Localization;
   printerTransport: PrinterTransport;
   offlineCache: OfflineCache;
   push: Push;

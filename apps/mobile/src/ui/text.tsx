@@ -32,7 +32,7 @@ export const TEXT_STYLES = StyleSheet.create({
 export const MAX_FONT_SCALE = 1.6;
 
 const BOLD_FONT_FAMILIES = ['Inter_600SemiBold', 'Inter_700Bold'];
-const BENGALI_RUN_PATTERN = /(\p{Script=Bengali}(?:[\p{Script=Bengali} ।]|\u200c|\u200d)*)/u;
+const BENGALI_RUN_PATTERN = /([\p{Script=Bengali}।](?:[\p{Script=Bengali} ।]|\u200c|\u200d)*)/u;
 
 /** Inter has no Bengali letters and no ৳, and the system's fallback font would show them in regular weight only. */
 function applyBengaliFont(children: ReactNode, isBold: boolean): ReactNode {

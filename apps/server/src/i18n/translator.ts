@@ -1,6 +1,7 @@
 import { DEFAULT_LANGUAGE, type Language } from '@bus/contract';
 import { createInstance, type TFunction } from 'i18next';
-import { en } from './locales/en';
+import type { en } from './locales/en';
+import { RESOURCES } from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,15 +15,13 @@ const i18n = createInstance();
 
 void i18n.init({
   lng: DEFAULT_LANGUAGE,
-  fallbackLng: DEFAULT_LANGUAGE,
-  resources: { en: { translation: en } },
+  resources: RESOURCES,
   initAsync: false,
   showSupportNotice: false,
   // The output is plain text. A caller that puts it into HTML must escape it.
   interpolation: { escapeValue: false },
 });
 
-/** A key that `language` lacks is translated in `DEFAULT_LANGUAGE`. */
 export function getTranslator(language: Language): Translator {
   return i18n.getFixedT(language);
 }

@@ -10,6 +10,7 @@ import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { IconTile } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { Screen, ScreenContent } from '../../ui/screen';
+import { LanguageRow } from '../language/language-row';
 import { formatRoleName } from '../session/format-role-name';
 import { signOut } from '../session/sign-out';
 import { MoreMenu } from './more-menu';
@@ -29,6 +30,7 @@ export function MoreScreen(): ReactNode {
           trailing={<Badge tone="primary" label={formatRoleName(user.roleName)} />}
         />
         <MoreMenu />
+        <LanguageRow />
         <Button
           variant="dangerTinted"
           icon={LogOut}

@@ -15,6 +15,7 @@ import { validateWithSchema } from '../../ui/form/validation';
 import { Column } from '../../ui/layout';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { SPACING } from '../../ui/theme';
+import { LanguageButton } from '../language/language-button';
 import { AccountFields } from './account-fields';
 import { useSignInMutation } from './session-api';
 import { SignInRetryNotice } from './sign-in-retry-notice';
@@ -52,12 +53,17 @@ export function SignInScreen(): ReactNode {
     },
   });
 
-  const { setFieldValue } = formik;
+  const { setFieldValue, validateForm } = formik;
   useEffect(() => {
     void readLastCompanyCode(keyValueStore).then(async (companyCode) => {
       if (companyCode !== null) await setFieldValue('companyCode', companyCode, false);
     });
   }, [keyValueStore, setFieldValue]);
+
+  // Formik stores translated error messages, and `t` changes with the language.
+  useEffect(() => {
+    void validateForm();
+  }, [t, validateForm]);
 
   function openPasswordReset(): void {
     const { companyCode, username } = formik.values;
@@ -67,7 +73,7 @@ export function SignInScreen(): ReactNode {
   }
 
   return (
-    <SignedOutScreen title={t('session.signIn')}>
+    <SignedOutScreen title={t('session.signIn')} action={<LanguageButton />}>
       <SignInNotice key={requestId} error={error} onRetry={formik.submitForm} />
       <Form formik={formik}>
         <AccountFields nextName="password" />

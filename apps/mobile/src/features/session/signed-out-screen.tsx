@@ -6,7 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../ui/icon';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createStyles, RADII, SPACING, useColors } from '../../ui/theme';
 
@@ -30,8 +30,15 @@ function RouteIllustration(): ReactNode {
   );
 }
 
+interface SignedOutScreenProps {
+  title: string;
+  /** Shown beside the title. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
 /** The frame of the screens before sign-in: the brand above, a form below. */
-export function SignedOutScreen({ title, children }: { title: string; children: ReactNode }): ReactNode {
+export function SignedOutScreen({ title, action, children }: SignedOutScreenProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -56,9 +63,12 @@ export function SignedOutScreen({ title, children }: { title: string; children: 
         </Column>
         <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
           <Column gap="md" style={styles.column}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
+            <Row>
+              <Text role="heading" variant="heading" isFlexible>
+                {title}
+              </Text>
+              {action}
+            </Row>
             {children}
           </Column>
         </View>

@@ -10,6 +10,7 @@ import { deposits } from './deposits';
 import { departures } from './departures';
 import { disruptions } from './disruptions';
 import { errors } from './errors';
+import { language } from './language';
 import { navigation } from './navigation';
 import { network } from './network';
 import { notifications } from './notifications';
@@ -40,6 +41,7 @@ export const en = {
   departures,
   disruptions,
   errors,
+  language,
   navigation,
   network,
   notifications,

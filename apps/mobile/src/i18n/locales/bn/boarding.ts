@@ -1,0 +1,57 @@
+import type { en } from '../en';
+
+export const boarding: typeof en.boarding = {
+  manifest: 'যাত্রী তালিকা',
+  list: 'বোর্ডিং তালিকা',
+  progress: 'এখানে {{passengerCount}} জনের <figure>{{boardedCount}}</figure> জন উঠেছেন',
+  changeStop: 'স্টপেজ বদলান',
+  chooseStop: 'বোর্ডিং পয়েন্ট',
+  passengerCount_one: '{{count}} জন যাত্রী',
+  passengerCount_other: '{{count}} জন যাত্রী',
+  destination: '{{stopName}} পর্যন্ত',
+  passengerLabel: 'সিট {{seatNumber}}, {{name}}, {{status}}',
+  statuses: { boarded: 'উঠেছেন', sold: 'বিক্রি', booked: 'ভাড়া বাকি' },
+  tapHelp: 'যাত্রী কোচে উঠলে তাঁর নামে চাপুন।',
+  emptyTitle: 'এখনো কোনো যাত্রী নেই',
+  emptyMessage: 'বিক্রি ও বুকিং হওয়া সিট এখানে দেখাবে।',
+  start: 'বোর্ডিং শুরু',
+  started: '{{stopName}} স্টপেজে বোর্ডিং শুরু হয়েছে।',
+  depart: {
+    action: 'কোচ ছাড়ুন',
+    title: 'কোচ কি {{stopName}} ছেড়ে গেছে?',
+    message: 'এই স্টপেজ ও আগের স্টপেজগুলোর বিক্রি, বাতিল ও ট্রিপ বদল বন্ধ হবে। এটি আর ফেরানো যাবে না।',
+    missing_one: '{{count}} জন যাত্রী ওঠেননি।',
+    missing_other: '{{count}} জন যাত্রী ওঠেননি।',
+    confirm: 'হ্যাঁ, ছেড়ে গেছে',
+    cancel: 'এখনো না',
+    done: '{{stopName}} ছেড়ে গেছে।',
+  },
+  passenger: {
+    subtitle: 'সিট {{seatNumber}} · PNR {{pnr}}',
+    boarded: 'এই যাত্রী কোচে উঠেছেন।',
+    unpaid: 'এই বুকিংয়ের ভাড়া বাকি। ওঠার আগে পেমেন্ট নিন।',
+    undo: 'ওঠেননি হিসেবে রাখুন',
+  },
+  openTicket: 'টিকিট খুলুন',
+  scan: {
+    action: 'স্ক্যান',
+    title: 'টিকিট স্ক্যান',
+    help: 'টিকিটের QR কোডের দিকে ক্যামেরা ধরুন।',
+    alternative: 'তালিকা থেকে নাম বাছুন',
+  },
+  outcomes: {
+    boarded: { title: 'উঠেছেন', message: '{{seats}} · {{name}} · {{droppingStopName}} পর্যন্ত' },
+    already_boarded: { title: 'আগেই উঠেছেন', message: '{{seats}} ({{name}}) সিটের টিকিট আগেই ব্যবহার হয়েছে।' },
+    unpaid: { title: 'ভাড়া বাকি', message: 'ওঠার আগে {{seats}} সিটের জন্য {{fare}} নিন।' },
+    wrong_stop: {
+      title: 'ভুল বোর্ডিং পয়েন্ট',
+      message: 'এই টিকিটের বোর্ডিং {{boardingStopName}} থেকে, {{departure}}।',
+    },
+    wrong_trip: {
+      title: 'ভুল ট্রিপ',
+      message: 'এই টিকিটের ট্রিপ: {{routeName}}, {{departure}}, কোচ {{coachNumber}}।',
+    },
+    cancelled: { title: 'টিকিট বাতিল', message: 'এটি বাতিল, রিফান্ড বা বদল হয়েছে।' },
+    not_found: { title: 'টিকিট পাওয়া যায়নি', message: 'এই কোড আপনার কোম্পানির কোনো টিকিটের নয়।' },
+  },
+};

@@ -1,0 +1,25 @@
+import type { en } from '../en';
+
+export const departures: typeof en.departures = {
+  title: 'ছাড়ার সূচি',
+  stop: 'যেখান থেকে ছাড়বে',
+  allTrips: 'সব ট্রিপ',
+  chooseStop: 'স্টপেজ বাছুন',
+  showOpen: 'শুধু সামনের ট্রিপ দেখুন',
+  showAll: 'সারা দিনের ট্রিপ দেখুন',
+  noneOpenTitle: 'এই দিনে আর কোনো ট্রিপ নেই',
+  emptyTitle: 'এই দিনে কোনো ট্রিপ নেই',
+  emptyMessage: 'ট্রিপ যোগ করা হলে এখানে দেখাবে।',
+  nextDay: '{{date}} দেখুন',
+  load: '{{seatCount}} সিটে {{passengerCount}} জন',
+  statuses: { scheduled: 'সময়মতো', boarding: 'বোর্ডিং চলছে', departed: 'ছেড়ে গেছে', cancelled: 'বাতিল' },
+  arrived: 'পৌঁছেছে',
+  trip: 'ট্রিপ',
+  summary: '{{departure}} · {{destination}} · কোচ {{coachNumber}}',
+  sell: 'টিকিট বিক্রি করুন',
+  stops: 'স্টপেজ',
+  cancelled: 'এই ট্রিপ বাতিল: {{reason}}',
+  stopRange: '{{from}} থেকে {{to}}',
+  call: '{{name}}-কে কল করুন',
+  cannotCall: 'এই ডিভাইসে কল করা যায় না। নম্বরটি {{phone}}।',
+};

@@ -1,0 +1,27 @@
+import type { en } from '../en';
+
+export const tripSearch: typeof en.tripSearch = {
+  title: 'টিকিট বিক্রি',
+  from: 'কোথা থেকে',
+  to: 'গন্তব্য',
+  chooseStop: 'স্টপেজ বাছুন',
+  swap: 'স্টপেজ অদলবদল করুন',
+  searchStops: 'স্টপেজ খুঁজুন',
+  recent: 'সাম্প্রতিক',
+  resultCount_one: '{{count}}টি ট্রিপ · {{date}}',
+  resultCount_other: '{{count}}টি ট্রিপ · {{date}}',
+  fareFrom: 'সর্বনিম্ন',
+  seatsFree_one: '{{count}}টি সিট খালি',
+  seatsFree_other: '{{count}}টি সিট খালি',
+  seatsLeft_one: 'আর {{count}}টি সিট',
+  seatsLeft_other: 'আর {{count}}টি সিট',
+  soldOut: 'সিট নেই',
+  boarding: 'বোর্ডিং চলছে',
+  promptTitle: 'কোথায় যাবেন?',
+  promptMessage: 'ট্রিপ ও খালি সিট দেখতে দুটি স্টপেজই বাছুন।',
+  noTripsTitle: 'এই দিনে কোনো ট্রিপ নেই',
+  noTripsMessage: 'পরের দিন দেখুন, অথবা অন্য স্টপেজ বাছুন।',
+  nextDay: '{{date}} দেখুন',
+  noRoutesTitle: 'এখনো কোনো রুট নেই',
+  noRoutesMessage: 'অ্যাডমিন রুট ও ভাড়া ঠিক করলে এখানে ট্রিপ দেখাবে।',
+};
