@@ -1,4 +1,5 @@
 import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
 
 // Packages that ship only ES modules, or that do so under the react-native export condition.
 const TRANSFORMED_PACKAGES = [
@@ -13,6 +14,12 @@ const TRANSFORMED_PACKAGES = [
   'react-redux',
   'lucide-react-native',
   '@shopify/flash-list',
+];
+
+// The sale flow, and the code that differs by platform.
+const IOS_TEST_PATTERNS = [
+  '**/features/{trip-search,seat-map,checkout,pending-requests}/*.test.tsx',
+  '**/ui/overlay.test.tsx',
 ];
 
 function createProject(preset, testMatch) {
@@ -32,7 +39,10 @@ function createProject(preset, testMatch) {
 }
 
 export default {
-  projects: [createProject(androidPreset, ['**/*.test.{ts,tsx}'])],
+  projects: [
+    createProject(androidPreset, ['**/*.test.{ts,tsx}']),
+    createProject(iosPreset, IOS_TEST_PATTERNS),
+  ],
   testTimeout: 90_000,
   workerIdleMemoryLimit: '1GB',
 };

@@ -1,9 +1,18 @@
 import { type ErrorCode, type ErrorDetails, errorResponseSchema, isErrorCode } from '@bus/contract';
 import { t } from 'i18next';
+import { z } from 'zod';
+
+const appErrorCodeSchema = z.enum([
+  // No response arrived.
+  'NO_CONNECTION',
+  // The app is still finding out what happened.
+  'OUTCOME_PENDING',
+  // The request was not sent, because the device could not store its idempotency key.
+  'STORAGE_FAILED',
+]);
 
 export interface ApiError {
-  /** NO_CONNECTION: no response arrived. OUTCOME_PENDING: the app is still finding out what happened. */
-  code: ErrorCode | 'NO_CONNECTION' | 'OUTCOME_PENDING';
+  code: ErrorCode | z.infer<typeof appErrorCodeSchema>;
   details?: ErrorDetails;
 }
 
@@ -14,8 +23,8 @@ export function convertToApiError(error: unknown): ApiError {
   const { data } = errorFieldsSchema.safeParse(error);
   if (data === undefined) return { code: 'INTERNAL_ERROR' };
   const { code, details } = data;
-  if (isErrorCode(code) || code === 'NO_CONNECTION' || code === 'OUTCOME_PENDING') return { code, details };
-  return { code: 'INTERNAL_ERROR' };
+  if (isErrorCode(code)) return { code, details };
+  return { code: appErrorCodeSchema.safeParse(code).data ?? 'INTERNAL_ERROR' };
 }
 
 /** Returns the cause of `error` in the user's words. */

@@ -22,6 +22,8 @@ const sendEndpointRequest: BaseQueryFn<EndpointRequest, unknown, ApiError> = (
 export const api = createApi({
   baseQuery: sendEndpointRequest,
   tagTypes: ['Tickets', 'Trips', 'Money', 'Setup', 'Accounts', 'Notifications'],
+  // The default waits until no query is in flight, so a long ticket sync would keep a paid refund shown as due.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

@@ -16,10 +16,17 @@ const STORAGE_KEY = 'pending-requests';
 // The server deletes a key after 24 hours, and then reports a completed request as aborted.
 const MAX_RELIABLE_KEY_AGE_MS = 23 * HOUR_MS;
 
-export function addPendingRequest(request: PendingRequest): AppThunk<Promise<void>> {
-  return (dispatch, getState, { keyValueStore }) => {
+/** Resolves to false, and keeps no record, if the device cannot store `request`. */
+export function addPendingRequest(request: PendingRequest): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { keyValueStore }) => {
     dispatch(requestAdded(request));
-    return writeJsonItem(keyValueStore, STORAGE_KEY, getState().pendingRequests);
+    try {
+      await writeJsonItem(keyValueStore, STORAGE_KEY, getState().pendingRequests);
+      return true;
+    } catch {
+      dispatch(requestRemoved(request.key));
+      return false;
+    }
   };
 }
 

@@ -1,5 +1,5 @@
 import { IDEMPOTENCY_KEY_HEADER } from '@bus/contract';
-import type { AppThunk } from '../state/core-state';
+import type { AppThunk, CoreState } from '../state/core-state';
 import { type PendingRequest, requestStatusChanged } from '../state/pending-requests-slice';
 import type { ApiError } from './api-error';
 import { abortRequest, addPendingRequest, CHECK_INTERVAL_MS, removePendingRequest } from './pending-requests';
@@ -14,16 +14,25 @@ const INCONCLUSIVE_ERROR_CODES: ApiError['code'][] = [
   'INTERNAL_ERROR',
 ];
 
-/** Asks the server for the outcome until it answers, the user detaches the request, or the session ends. */
-function waitForOutcome(key: string): AppThunk<Promise<ApiResult>> {
+const OUTCOME_PENDING_RESULT: ApiResult = { error: { code: 'OUTCOME_PENDING' } };
+
+function getRequestStatus({ pendingRequests }: CoreState, key: string): PendingRequest['status'] | undefined {
+  return pendingRequests.find((request) => request.key === key)?.status;
+}
+
+/** Whether the response to an earlier request to `path` was lost, and the user has not yet seen its outcome. */
+function hasUnreportedRequest({ session, pendingRequests }: CoreState, path: string): boolean {
+  return pendingRequests.some(
+    (request) =>
+      request.path === path && request.userId === session.actor?.user.id && request.status !== 'sending',
+  );
+}
+
+/** Asks the server for the outcome. Resolves to null if the user detaches the request or the session ends first. */
+function waitForOutcome(key: string): AppThunk<Promise<ApiResult | null>> {
   return async (dispatch, getState) => {
-    const isWaiting = (): boolean => {
-      const { session, pendingRequests } = getState();
-      return (
-        session.token !== null &&
-        pendingRequests.some((request) => request.key === key && request.status === 'checking')
-      );
-    };
+    const isWaiting = (): boolean =>
+      getState().session.token !== null && getRequestStatus(getState(), key) === 'checking';
 
     dispatch(requestStatusChanged({ key, status: 'checking' }));
     while (isWaiting()) {
@@ -33,8 +42,16 @@ function waitForOutcome(key: string): AppThunk<Promise<ApiResult>> {
       if (outcome?.status === 'aborted') return { error: { code: 'REQUEST_ABORTED' } };
       await new Promise((resolve) => setTimeout(resolve, CHECK_INTERVAL_MS));
     }
-    dispatch(requestStatusChanged({ key, status: 'detached' }));
-    return { error: { code: 'OUTCOME_PENDING' } };
+    return null;
+  };
+}
+
+/** Leaves the outcome to PendingRequestMonitor, which may already have found it. */
+function detachRequest(key: string): AppThunk {
+  return (dispatch, getState) => {
+    const status = getRequestStatus(getState(), key);
+    if (status === 'sending' || status === 'checking')
+      dispatch(requestStatusChanged({ key, status: 'detached' }));
   };
 }
 
@@ -51,17 +68,28 @@ export function sendIdempotentRequest(
     const { connection, session, serverClock } = getState();
     if (!connection.hasNetwork || !connection.isServerReachable) return { error: { code: 'NO_CONNECTION' } };
     if (session.actor === null) return { error: { code: 'UNAUTHENTICATED' } };
+    const { path } = request;
+    if (hasUnreportedRequest(getState(), path)) return OUTCOME_PENDING_RESULT;
 
     const key = createRandomId();
+    const userId = session.actor.user.id;
     const sentAtMs = Date.now() + serverClock.skewMs;
-    await dispatch(
-      addPendingRequest({ ...options, key, userId: session.actor.user.id, sentAtMs, status: 'sending' }),
+    const isStored = await dispatch(
+      addPendingRequest({ ...options, key, path, userId, sentAtMs, status: 'sending' }),
     );
+    if (!isStored) return { error: { code: 'STORAGE_FAILED' } };
 
-    let result = await dispatch(sendRequest({ ...request, headers: { [IDEMPOTENCY_KEY_HEADER]: key } }));
-    if (result.error && INCONCLUSIVE_ERROR_CODES.includes(result.error.code))
-      result = await dispatch(waitForOutcome(key));
-    if (result.error?.code !== 'OUTCOME_PENDING') await dispatch(removePendingRequest(key));
+    const response = await dispatch(sendRequest({ ...request, headers: { [IDEMPOTENCY_KEY_HEADER]: key } }));
+    const isInconclusive =
+      response.error !== undefined && INCONCLUSIVE_ERROR_CODES.includes(response.error.code);
+    const result = isInconclusive ? await dispatch(waitForOutcome(key)) : response;
+
+    // After a sign-out no screen shows the result, so the user is told at their next sign-in.
+    if (result === null || getState().session.token !== session.token) {
+      dispatch(detachRequest(key));
+      return OUTCOME_PENDING_RESULT;
+    }
+    await dispatch(removePendingRequest(key));
     return result;
   };
 }

@@ -76,7 +76,8 @@ export function sendRequest(request: ApiRequest): AppThunk<Promise<ApiResult>> {
     if (response.isSuccess) return { data: response.body };
 
     const error = convertToApiError(response.body);
-    const isCurrentSession = token !== null && token === selectToken(getState());
+    const { session } = getState();
+    const isCurrentSession = token !== null && token === session.token && !session.isRotatingToken;
     if (error.code === 'UNAUTHENTICATED' && isCurrentSession) dispatch(sessionEnded('expired'));
     return { error };
   };

@@ -29,3 +29,7 @@ export function findPendingRequest(
     (request) => request.userId === userId && statuses.includes(request.status),
   );
 }
+
+export function selectDetachedRequest(state: CoreState): PendingRequest | undefined {
+  return findPendingRequest(state, ['detached']);
+}

@@ -5,7 +5,8 @@ import { z } from 'zod';
 export const pendingRequestSchema = z.object({
   key: z.string(),
   userId: z.string(),
-  kind: z.enum(['sale', 'change']),
+  path: z.string(),
+  kind: z.enum(['sale', 'refund', 'change']),
   ticketId: z.string().optional(),
   sentAtMs: z.number(),
   /**

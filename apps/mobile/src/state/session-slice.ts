@@ -9,9 +9,17 @@ export interface SessionState {
   /** Outlives the token, because screens render once more while the router removes them. */
   actor: Actor | null;
   signOutReason: SignOutReason | null;
+  /** True while a request that replaces the token is in flight. The server then refuses the old token. */
+  isRotatingToken: boolean;
 }
 
-const initialState: SessionState = { isRestored: false, token: null, actor: null, signOutReason: null };
+const initialState: SessionState = {
+  isRestored: false,
+  token: null,
+  actor: null,
+  signOutReason: null,
+  isRotatingToken: false,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -22,6 +30,7 @@ export const sessionSlice = createSlice({
       token,
       actor,
       signOutReason: null,
+      isRotatingToken: false,
     }),
     /** The reason is null when the app starts without a stored session. */
     sessionEnded(state, { payload: reason }: PayloadAction<SignOutReason | null>) {
@@ -32,6 +41,12 @@ export const sessionSlice = createSlice({
     actorRefreshed(state, { payload: actor }: PayloadAction<Actor>) {
       state.actor = actor;
     },
+    tokenRotationStarted(state) {
+      state.isRotatingToken = true;
+    },
+    tokenRotationFailed(state) {
+      state.isRotatingToken = false;
+    },
   },
   selectors: {
     selectActor: (state) => state.actor,
@@ -41,6 +56,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionStarted, sessionEnded, actorRefreshed } = sessionSlice.actions;
+export const { sessionStarted, sessionEnded, actorRefreshed, tokenRotationStarted, tokenRotationFailed } =
+  sessionSlice.actions;
 export const { selectActor, selectToken, selectIsSessionRestored, selectSignOutReason } =
   sessionSlice.selectors;

@@ -6,9 +6,18 @@ import type { ServerClockState } from './server-clock-slice';
 
 const TICK_INTERVAL_MS = 500;
 
+// Every row of a list can subscribe, so the listeners share one timer.
+const tickListeners = new Set<() => void>();
+let tickTimer: ReturnType<typeof setInterval> | undefined;
+
 function subscribeToTicks(onTick: () => void): () => void {
-  const timer = setInterval(onTick, TICK_INTERVAL_MS);
-  return () => clearInterval(timer);
+  if (tickListeners.size === 0)
+    tickTimer = setInterval(() => tickListeners.forEach((listener) => listener()), TICK_INTERVAL_MS);
+  tickListeners.add(onTick);
+  return () => {
+    tickListeners.delete(onTick);
+    if (tickListeners.size === 0) clearInterval(tickTimer);
+  };
 }
 
 function useServerClock(): ServerClockState {

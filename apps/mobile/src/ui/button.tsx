@@ -5,6 +5,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { type ColorName, MIN_TOUCH_SIZE, RADII, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
+import { useExclusivePress } from './use-exclusive-press';
 
 type ButtonVariant = 'filled' | 'tinted' | 'plain' | 'danger' | 'dangerTinted';
 
@@ -40,13 +41,14 @@ export function Button({
   isFlexible,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const handlePress = useExclusivePress(onPress);
   const { foreground, background } = VARIANT_COLORS[isDisabled ? 'disabled' : variant];
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => void onPress()}
+      onPress={handlePress}
       style={[
         styles.button,
         background && { backgroundColor: colors[background] },
@@ -100,12 +102,13 @@ export function IconButton({
   isLoading = false,
 }: IconButtonProps): ReactNode {
   const colors = useColors();
+  const handlePress = useExclusivePress(onPress);
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={isLoading}
-      onPress={() => void onPress()}
+      onPress={handlePress}
       style={[styles.iconButton, background && { backgroundColor: colors[background] }]}
     >
       {isLoading ? (

@@ -33,6 +33,7 @@ export function ConfirmSheet({
     <Sheet
       title={title}
       onClose={onClose}
+      isSubmitting={mutation?.isLoading}
       footer={
         <>
           <Button
@@ -41,7 +42,12 @@ export function ConfirmSheet({
             isLoading={mutation?.isLoading}
             onPress={onConfirm}
           />
-          <Button variant="tinted" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+          <Button
+            variant="tinted"
+            label={cancelLabel ?? t('common.cancel')}
+            isDisabled={mutation?.isLoading}
+            onPress={onClose}
+          />
         </>
       }
     >

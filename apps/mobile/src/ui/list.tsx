@@ -56,6 +56,7 @@ export function List<Item>({
       ListFooterComponent={footer ? <View style={{ paddingTop: SPACING.sm }}>{footer}</View> : null}
       ListEmptyComponent={<View>{emptyState}</View>}
       contentContainerStyle={SCREEN_PADDING_STYLE}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl(onRefresh)}

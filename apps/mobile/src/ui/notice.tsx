@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { getErrorMessage } from '../api/api-error';
+import { useSelector } from 'react-redux';
+import { convertToApiError, getErrorMessage } from '../api/api-error';
+import { selectDetachedRequest } from '../state/core-state';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -31,5 +33,9 @@ export function Notice({ message, tone = 'warning', icon = CircleAlert, action }
 
 /** Shows a failed request's cause, and nothing while `error` is undefined. */
 export function ErrorNotice({ error }: { error: unknown }): ReactNode {
-  return error === undefined ? null : <Notice tone="danger" message={getErrorMessage(error)} />;
+  const isCheckRunning = useSelector(selectDetachedRequest) !== undefined;
+  if (error === undefined) return null;
+  // PendingRequestMonitor reports the outcome, after which "still checking" is false.
+  if (convertToApiError(error).code === 'OUTCOME_PENDING' && !isCheckRunning) return null;
+  return <Notice tone="danger" message={getErrorMessage(error)} />;
 }

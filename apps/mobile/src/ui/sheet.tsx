@@ -1,14 +1,16 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
+import { Overlay } from './overlay';
 import { Text } from './text';
 import { CONTENT_WIDTH_STYLE, createStyles, RADII, SPACING } from './theme';
+import { useScrollToFocusedInput } from './use-scroll-to-focused-input';
 
 const ENTER_ANIMATION = {
   animationName: { from: { opacity: 0, transform: [{ translateY: 48 }] } },
@@ -20,6 +22,8 @@ interface SheetProps {
   subtitle?: string;
   /** Called by the close button, the scrim and Android's back button. */
   onClose: () => void;
+  /** Keeps the sheet open, so that the user sees the outcome of its request. */
+  isSubmitting?: boolean;
   footer?: ReactNode;
   /** For a list that scrolls by itself: the sheet takes its full height and adds no scroll view or padding. */
   isFullHeight?: boolean;
@@ -31,6 +35,7 @@ export function Sheet({
   title,
   subtitle,
   onClose,
+  isSubmitting = false,
   footer,
   isFullHeight = false,
   children,
@@ -39,19 +44,19 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useScrollToFocusedInput();
+
+  function requestClose(): void {
+    if (!isSubmitting) onClose();
+  }
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay onRequestClose={requestClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + SPACING.xxl }]}
       >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={requestClose} />
         <Animated.View
           style={[
             styles.sheet,
@@ -74,20 +79,24 @@ export function Sheet({
                   </Text>
                 )}
               </Column>
-              <IconButton icon={X} color="secondaryText" label={t('common.close')} onPress={onClose} />
+              <IconButton icon={X} color="secondaryText" label={t('common.close')} onPress={requestClose} />
             </Row>
           )}
           {isFullHeight ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              ref={scrollViewRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           )}
           {footer !== undefined && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

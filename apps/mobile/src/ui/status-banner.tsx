@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsOnline } from '../state/connection-slice';
-import { type CoreState, findPendingRequest } from '../state/core-state';
+import { selectDetachedRequest } from '../state/core-state';
 import { useOldestDataTimeMs } from './data-time';
 import { DataTimeLabel } from './data-time-label';
 import { Icon } from './icon';
@@ -40,7 +40,7 @@ function Banner({ icon, message, accessory }: BannerProps): ReactNode {
 export function StatusBanner(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
-  const detachedRequest = useSelector((state: CoreState) => findPendingRequest(state, ['detached']));
+  const detachedRequest = useSelector(selectDetachedRequest);
   const dataTimeMs = useOldestDataTimeMs();
   const dataTimeLabel = dataTimeMs !== null && <DataTimeLabel timeMs={dataTimeMs} />;
   return (

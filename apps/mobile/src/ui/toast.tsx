@@ -1,13 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { getErrorMessage } from '../api/api-error';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { createStyles, RADII, SPACING } from './theme';
+import { CONTENT_WIDTH_STYLE, createStyles, MIN_TOUCH_SIZE, RADII, SPACING } from './theme';
 
 export function showSuccessToast(message: string): void {
   Toast.show({ type: 'success', text1: message });
@@ -31,12 +32,14 @@ function ToastContent({
   const styles = useStyles();
   if (!message) return null;
   return (
-    <Row style={styles.toast}>
-      <Icon icon={isSuccess ? CircleCheck : CircleAlert} color={isSuccess ? 'onBrand' : 'accent'} />
-      <Text role="alert" aria-live="polite" variant="detailStrong" color="onBrand" isFlexible>
-        {message}
-      </Text>
-    </Row>
+    <View style={styles.frame}>
+      <Row style={styles.toast}>
+        <Icon icon={isSuccess ? CircleCheck : CircleAlert} color={isSuccess ? 'onBrand' : 'accent'} />
+        <Text role="alert" aria-live="polite" variant="detailStrong" color="onBrand" isFlexible>
+          {message}
+        </Text>
+      </Row>
+    </View>
   );
 }
 
@@ -50,9 +53,14 @@ export function ToastHost(): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
+  // A toast covers the screen's title only: the back button is beside it, and the change to give is below it.
+  frame: {
+    ...CONTENT_WIDTH_STYLE,
+    paddingLeft: MIN_TOUCH_SIZE + SPACING.xs,
+    paddingRight: SPACING.sm,
+    pointerEvents: 'none',
+  },
   toast: {
-    width: '92%',
-    maxWidth: 480,
     padding: 14,
     borderRadius: RADII.button,
     borderWidth: 1,

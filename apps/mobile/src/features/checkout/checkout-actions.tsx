@@ -5,6 +5,7 @@ import { useMoneyFormatter } from '../../state/use-actor';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 export type CheckoutIntent = 'book' | 'sell';
 
@@ -20,6 +21,8 @@ export function CheckoutActions({ ticket, activeIntent, onSubmit }: CheckoutActi
   const total = useMoneyFormatter()(ticket.totalFareCents);
   const isHold = ticket.status === 'held';
   const canBook = ticket.allowedActions.includes('book');
+  // With stored passengers the form is valid at once, and Sell appears under the button that opened it.
+  const isGuarding = useDoubleTapGuard(ticket.passengers.length > 0);
   return (
     <>
       {isHold && !canBook && (
@@ -40,6 +43,7 @@ export function CheckoutActions({ ticket, activeIntent, onSubmit }: CheckoutActi
         <Button
           isFlexible
           label={t('checkout.sell', { total })}
+          isDisabled={isGuarding}
           isLoading={activeIntent === 'sell'}
           onPress={() => onSubmit('sell')}
         />

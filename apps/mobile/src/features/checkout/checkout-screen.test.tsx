@@ -20,6 +20,12 @@ test('a cash sale opens the sold ticket with the change to give', async () => {
   expect(screen.getByText('৳200')).toBeOnTheScreen();
 });
 
+test('the header names the day and the dropping point of the ticket', async () => {
+  await renderCheckout({ hoursUntilDeparture: 24, toIndex: 1 });
+
+  expect(screen.getByText('Tomorrow 09:41 · Cumilla')).toBeOnTheScreen();
+});
+
 test('a completed sale gives haptic feedback', async () => {
   const { device } = await renderCheckout();
   await fillPassenger();

@@ -1,11 +1,12 @@
-import { getTimestampTime, type Ticket } from '@bus/contract';
+import type { Ticket } from '@bus/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useFormik } from 'formik';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatDateTime } from '../../i18n/format';
 import { useServices } from '../../services/services';
 import { useMoneyFormatter } from '../../state/use-actor';
-import { useHasPassed } from '../../state/use-server-time';
+import { useHasPassed, useToday } from '../../state/use-server-time';
 import { Form } from '../../ui/form/form';
 import { useDiscardGuard } from '../../ui/form/use-discard-guard';
 import { AmountRow } from '../../ui/list-row';
@@ -38,6 +39,7 @@ interface CheckoutFormProps {
 function CheckoutForm({ ticket, shouldReleaseOnLeave, onTicketReplaced }: CheckoutFormProps): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const today = useToday();
   const formatMoney = useMoneyFormatter();
   const [sellTicket, sale] = useSellTicketMutation();
   const [bookTicket, booking] = useBookTicketMutation();
@@ -70,7 +72,8 @@ function CheckoutForm({ ticket, shouldReleaseOnLeave, onTicketReplaced }: Checko
     allowLeaving();
     if (hasPendingCharge(result)) return router.replace(`/tickets/${ticketId}/qr-payment`);
     haptics.signalSuccess();
-    router.replace(`/tickets/${ticketId}?changeCents=${calculateChangeCents(values, totalFareCents)}`);
+    const changeCents = result.status === 'sold' ? calculateChangeCents(values, totalFareCents) : 0;
+    router.replace(`/tickets/${ticketId}?changeCents=${changeCents}`);
   }
 
   async function submitIntent(newIntent: CheckoutIntent): Promise<void> {
@@ -99,7 +102,7 @@ function CheckoutForm({ ticket, shouldReleaseOnLeave, onTicketReplaced }: Checko
   return (
     <Screen
       title={t('checkout.title')}
-      subtitle={`${getTimestampTime(ticket.departAt)} · ${ticket.routeName}`}
+      subtitle={`${formatDateTime(ticket.departAt, today)} · ${ticket.droppingStopName}`}
       headerAccessory={<HoldCountdown ticket={ticket} />}
       footer={renderFooter()}
     >

@@ -1,6 +1,8 @@
 import type { Ticket } from '@bus/contract';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { convertToApiError } from '../../api/api-error';
 import { Button } from '../../ui/button';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { getJourneyChoice } from '../seat-map/journey';
@@ -33,14 +35,23 @@ export function HoldAgainAction({ expiredTicket, onHeld }: HoldAgainActionProps)
     if (ticket !== undefined) onHeld(ticket.id);
   }
 
+  function returnToSeatMap(): void {
+    const params = { tripId: expiredTicket.tripId, ...getJourneyChoice(expiredTicket) };
+    router.dismissTo({ pathname: '/trips/[tripId]/seats', params });
+  }
+
   return (
     <>
       {error === undefined ? <Notice message={t('checkout.expired')} /> : <ErrorNotice error={error} />}
-      <Button
-        label={t('checkout.holdAgain')}
-        isLoading={seatMapQuery.isFetching || hold.isLoading}
-        onPress={holdAgain}
-      />
+      {convertToApiError(error).code === 'SEAT_TAKEN' ? (
+        <Button label={t('reschedule.pickAgain')} onPress={returnToSeatMap} />
+      ) : (
+        <Button
+          label={t('checkout.holdAgain')}
+          isLoading={seatMapQuery.isFetching || hold.isLoading}
+          onPress={holdAgain}
+        />
+      )}
     </>
   );
 }

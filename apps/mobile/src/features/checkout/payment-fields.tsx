@@ -15,8 +15,10 @@ import { suggestCashCents } from './suggest-cash';
 function CashFields({ totalCents }: { totalCents: number }): ReactNode {
   const { t } = useTranslation();
   const formatMoney = useMoneyFormatter();
-  const { values, setFieldValue } = useFormikContext<PaymentValues>();
-  const suggestedCents = suggestCashCents(totalCents);
+  const { values, errors, setFieldValue } = useFormikContext<PaymentValues>();
+  // A chosen amount is the cash in the agent's hand, so it stays when the total changes.
+  const chosenCents = typeof values.cashReceived === 'number' ? values.cashReceived : null;
+  const suggestedCents = chosenCents ?? suggestCashCents(totalCents);
   return (
     <>
       <Field label={t('checkout.cashReceived')}>
@@ -28,6 +30,7 @@ function CashFields({ totalCents }: { totalCents: number }): ReactNode {
             { value: 'other', label: t('checkout.otherAmount') },
           ]}
           value={values.cashReceived}
+          error={chosenCents === null ? undefined : errors.otherCash}
           onChange={(cashReceived) => setFieldValue('cashReceived', cashReceived)}
         />
       </Field>

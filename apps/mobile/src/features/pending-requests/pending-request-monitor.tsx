@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -9,7 +9,12 @@ import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
 import { api } from '../../api/api';
 import { CHECK_INTERVAL_MS, checkDetachedRequest, removePendingRequest } from '../../api/pending-requests';
-import { type CoreState, findPendingRequest, useAppDispatch } from '../../state/core-state';
+import {
+  type CoreState,
+  findPendingRequest,
+  selectDetachedRequest,
+  useAppDispatch,
+} from '../../state/core-state';
 import { type PendingRequest, requestStatusChanged } from '../../state/pending-requests-slice';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -50,11 +55,14 @@ interface OutcomeSheetProps {
 function OutcomeSheet({ request: { key, kind, ticketId }, outcome }: OutcomeSheetProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  // The form that sent an aborted request still has its input, so the user stays on it.
+  const isFormOpen = usePathname().startsWith(`/tickets/${ticketId}/`);
+  const shouldOpenTicket = ticketId !== undefined && !(outcome === 'aborted' && isFormOpen);
 
   function acknowledgeOutcome(): void {
     void dispatch(removePendingRequest(key));
     dispatch(api.util.invalidateTags(['Tickets', 'Trips', 'Money']));
-    if (ticketId !== undefined) router.navigate(`/tickets/${ticketId}`);
+    if (shouldOpenTicket) router.navigate(`/tickets/${ticketId}`);
   }
 
   return (
@@ -62,7 +70,7 @@ function OutcomeSheet({ request: { key, kind, ticketId }, outcome }: OutcomeShee
       onClose={acknowledgeOutcome}
       footer={
         <Button
-          label={t(ticketId === undefined ? 'common.done' : 'pendingRequests.openTicket')}
+          label={t(shouldOpenTicket ? 'pendingRequests.openTicket' : 'common.done')}
           onPress={acknowledgeOutcome}
         />
       }
@@ -79,7 +87,7 @@ function OutcomeSheet({ request: { key, kind, ticketId }, outcome }: OutcomeShee
 /** Tells the user about a request whose response was lost, and resolves one that no screen waits for. */
 export function PendingRequestMonitor(): ReactNode {
   const dispatch = useAppDispatch();
-  const detachedRequest = useSelector((state: CoreState) => findPendingRequest(state, ['detached']));
+  const detachedRequest = useSelector(selectDetachedRequest);
   const request = useSelector((state: CoreState) =>
     findPendingRequest(state, ['checking', 'completed', 'aborted', 'unknown']),
   );

@@ -33,7 +33,7 @@ export function PrintTicketButton({
   const printAutomatically = useEffectEvent(() => {
     if (handledStatusRef.current === ticket.status) return;
     handledStatusRef.current = ticket.status;
-    if (printer !== null && isAutoPrintEnabled && !isReprint) startPrint();
+    if (printer !== null && isAutoPrintEnabled && !isReprint) void startPrint();
   });
   useEffect(() => {
     if (isNewlyIssued) printAutomatically();

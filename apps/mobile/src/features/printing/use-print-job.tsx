@@ -16,7 +16,7 @@ type JobState =
   | { status: 'changingPrinter'; job: PrintJob };
 
 interface PrintJobControls {
-  startPrint: () => void;
+  startPrint: () => Promise<void>;
   isPrinting: boolean;
   /** Render it beside the control that calls `startPrint`. */
   failureSheet: ReactNode;
@@ -66,7 +66,7 @@ export function usePrintJob(request: PrintRequest, statusLabel?: string): PrintJ
   }
 
   return {
-    startPrint: () => void attemptJob({ ...request, id: createRandomId(), bytesByPaperWidth: new Map() }),
+    startPrint: () => attemptJob({ ...request, id: createRandomId(), bytesByPaperWidth: new Map() }),
     isPrinting: state.status === 'printing',
     failureSheet: state.status === 'failed' && isFocused && (
       <PrintFailureSheet

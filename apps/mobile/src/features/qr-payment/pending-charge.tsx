@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { convertToApiError } from '../../api/api-error';
 import { useMoneyFormatter } from '../../state/use-actor';
 import { CountdownBadge } from '../../ui/countdown-badge';
 import { EmptyState } from '../../ui/empty-state';
@@ -63,7 +64,11 @@ export function PendingCharge({ ticket, charge }: { ticket: Ticket; charge: Paym
 
   return (
     <>
-      <ErrorNotice error={error} />
+      {convertToApiError(error).code === 'NO_CONNECTION' ? (
+        <Notice message={t('qrPayment.offline')} />
+      ) : (
+        <ErrorNotice error={error} />
+      )}
       {hasGatewayTimedOut && charge.reference !== null && <Notice message={t('qrPayment.statusUnknown')} />}
       <Card align="center">
         <Column gap="xs">

@@ -6,7 +6,7 @@ import { scanCode } from '@bus/test/mobile/scanner';
 import { renderTicket } from '@bus/test/mobile/tickets';
 import { setChargeStatus, setGatewayMode } from '@bus/test/payment-gateway';
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 setUpScreenTests();
 
@@ -53,6 +53,14 @@ test('after a gateway timeout the code appears once the gateway answers', async 
   expect(await screen.findByLabelText('Payment QR code')).toBeOnTheScreen();
 });
 
+test('without a connection the screen says that the passenger may have paid', async () => {
+  const { device } = await renderQrPayment();
+
+  await act(() => device.connectivity.setHasNetwork(false));
+
+  expect(await screen.findByText(/^Can’t check the payment/)).toBeOnTheScreen();
+});
+
 test('the agent can switch to cash', async () => {
   await renderQrPayment();
 
@@ -62,13 +70,12 @@ test('the agent can switch to cash', async () => {
   expect(await screen.findByText('Sale complete')).toBeOnTheScreen();
 });
 
-test('cash is refused if the code was paid after the agent left it', async () => {
+test('the payment form warns by itself when the code is paid after the agent left it', async () => {
   const { company, payment } = await renderQrPayment();
   await pressButton('Pay another way');
   await screen.findByText('Returning');
-  await setChargeStatus(company, payment.id, 'paid');
 
-  await pressButton(/^Sell ·/);
+  await setChargeStatus(company, payment.id, 'paid');
 
   expect(await screen.findByText(/Don’t take it twice/)).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import { useServices } from '../../services/services';
 import { useHasPermission, useMoneyFormatter } from '../../state/use-actor';
 import { Button } from '../../ui/button';
 import { CheckboxRow } from '../../ui/checkbox-row';
-import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { DiscardSheet } from '../../ui/form/discard-sheet';
 import { Form } from '../../ui/form/form';
 import { FormTextField } from '../../ui/form/form-text-field';
 import { ErrorNotice, Notice } from '../../ui/notice';
@@ -92,6 +92,7 @@ export function CancellationSheet({ ticket, mode, onClose }: CancellationSheetPr
       title={t(`refunds.titles.${ticket.status === 'booked' ? 'booking' : mode}`)}
       subtitle={ticket.isDisrupted ? t('refunds.tripCancelled') : timeLeft}
       onClose={hasTypedText ? () => setIsConfirmingDiscard(true) : onClose}
+      isSubmitting={formik.isSubmitting}
       footer={
         quote && (
           <>
@@ -133,11 +134,8 @@ export function CancellationSheet({ ticket, mode, onClose }: CancellationSheetPr
         </Form>
       )}
       {isConfirmingDiscard && (
-        <ConfirmSheet
-          title={t('common.discard.title')}
+        <DiscardSheet
           message={t('refunds.discardMessage')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
           onConfirm={onClose}
           onClose={() => setIsConfirmingDiscard(false)}
         />

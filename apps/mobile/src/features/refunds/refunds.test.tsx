@@ -1,3 +1,4 @@
+import { createFakeDevice } from '@bus/dev-mobile/src/fake-device';
 import { advanceClock } from '@bus/test/clock';
 import { createTestCompany } from '@bus/test/factories/companies';
 import { cancelTicket, createBooking, createSoldTicket, getTicket } from '@bus/test/factories/tickets';
@@ -9,10 +10,10 @@ import { screen } from '@testing-library/react-native';
 
 setUpScreenTests();
 
-async function renderDueRefunds(role, agent) {
+async function renderDueRefunds(role, { agent, device } = {}) {
   const company = await createTestCompany({ agent });
   await cancelTicket(company.agent, await createSoldTicket(company));
-  await renderApp({ client: company[role], url: '/refunds' });
+  await renderApp({ client: company[role], url: '/refunds', device });
 }
 
 test('only the checked seats are refunded', async () => {
@@ -89,7 +90,7 @@ test('cancelling a booking says that there is nothing to refund', async () => {
 });
 
 test('a supervisor approves a refund from the list', async () => {
-  await renderDueRefunds('supervisor', { refundLimitCents: 0 });
+  await renderDueRefunds('supervisor', { agent: { refundLimitCents: 0 } });
 
   await pressButton('Approve');
   await pressButton('Approve ৳500');
@@ -99,6 +100,17 @@ test('a supervisor approves a refund from the list', async () => {
 
 test('a paid refund leaves the list', async () => {
   await renderDueRefunds('agent');
+
+  await pressButton('Pay out');
+  await pressButton('Refund ৳500');
+
+  expect(await screen.findByText('No refunds due')).toBeOnTheScreen();
+});
+
+test('a paid refund leaves the list while the ticket sync is still running', async () => {
+  const device = createFakeDevice();
+  device.offlineCache.openStore = () => new Promise(() => undefined);
+  await renderDueRefunds('agent', { device });
 
   await pressButton('Pay out');
   await pressButton('Refund ৳500');

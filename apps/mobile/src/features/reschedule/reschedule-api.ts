@@ -1,4 +1,4 @@
-import type { RescheduleInput, RescheduleQuote, Ticket } from '@bus/contract';
+import { isChargeRequest, type RescheduleInput, type RescheduleQuote, type Ticket } from '@bus/contract';
 import { api } from '../../api/api';
 import { cacheReturnedTicket } from '../tickets/tickets-api';
 
@@ -14,7 +14,7 @@ export const { useGetRescheduleQuoteQuery, useRescheduleTicketMutation } = api.i
         method: 'post',
         path: `v1/tickets/${ticketId}/reschedule`,
         body,
-        idempotency: { kind: 'change', ticketId },
+        idempotency: { kind: body.payment && !isChargeRequest(body.payment) ? 'sale' : 'change', ticketId },
       }),
       onQueryStarted: cacheReturnedTicket,
       invalidatesTags: ['Tickets', 'Trips', 'Money'],

@@ -25,6 +25,7 @@ export function SeatMapScreen(): ReactNode {
   const query = useSeatMap(tripId, choice);
   const seatMap = query.currentData;
   const points = seatMap && resolveJourneyPoints(seatMap.trip, choice);
+  const openHoldSeats = seatMap?.seats.filter((seat) => seat.isOwnHold && seat.ticketId === openHoldId) ?? [];
   const toggleSeat = useCart(seatMap?.seats);
   const changeChoice = (changes: Partial<JourneyChoice>): void => setChoice({ ...choice, ...changes });
 
@@ -66,12 +67,10 @@ export function SeatMapScreen(): ReactNode {
           )}
         </QueryView>
       </ScreenContent>
-      {seatMap && openHoldId !== null && (
+      {openHoldId !== null && openHoldSeats.length > 0 && (
         <HoldSheet
           ticketId={openHoldId}
-          seatNumbers={seatMap.seats
-            .filter((seat) => seat.ticketId === openHoldId)
-            .map((seat) => seat.seatNumber)}
+          seatNumbers={openHoldSeats.map((seat) => seat.seatNumber)}
           onClose={() => setOpenHoldId(null)}
         />
       )}

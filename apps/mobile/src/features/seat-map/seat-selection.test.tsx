@@ -1,4 +1,5 @@
 import { getSeatMapUrl } from '@bus/test/app-urls';
+import { advanceClock } from '@bus/test/clock';
 import { createTestCompany } from '@bus/test/factories/companies';
 import { createTrip } from '@bus/test/factories/network';
 import { createHold, getSeat, getTicket } from '@bus/test/factories/tickets';
@@ -114,4 +115,15 @@ test('the owner releases a hold from its seat', async () => {
   await pressButton('Release seats');
 
   expect(await screen.findByLabelText('Seat A1, Free')).toBeOnTheScreen();
+});
+
+test("a hold's sheet closes when the hold expires", async () => {
+  const { company, trip } = await renderSeatMap();
+  await createHold(company, { trip });
+  await pressButton('Seat A1, Held');
+
+  await advanceClock({ minutes: 10 });
+  await screen.findByLabelText('Seat A1, Free');
+
+  expect(screen.queryByRole('button', { name: 'Resume sale' })).toBeNull();
 });

@@ -1,10 +1,9 @@
 import type { FormikContextType } from 'formik';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../button';
-import { ConfirmSheet } from '../confirm-sheet';
 import { ErrorNotice } from '../notice';
 import { Sheet } from '../sheet';
+import { DiscardSheet } from './discard-sheet';
 import { Form } from './form';
 
 interface FormSheetProps<Values> {
@@ -28,12 +27,12 @@ export function FormSheet<Values>({
   onClose,
   children,
 }: FormSheetProps<Values>): ReactNode {
-  const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   return (
     <Sheet
       title={title}
       onClose={formik.dirty ? () => setIsConfirmingDiscard(true) : onClose}
+      isSubmitting={formik.isSubmitting}
       footer={
         <>
           <ErrorNotice error={error} />
@@ -48,14 +47,7 @@ export function FormSheet<Values>({
     >
       <Form formik={formik}>{children}</Form>
       {isConfirmingDiscard && (
-        <ConfirmSheet
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
+        <DiscardSheet onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />
       )}
     </Sheet>
   );

@@ -1,9 +1,8 @@
 import { usePreventRemove } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectToken } from '../../state/session-slice';
-import { ConfirmSheet } from '../confirm-sheet';
+import { DiscardSheet } from './discard-sheet';
 
 interface DiscardGuard {
   /** Render it anywhere in the screen. */
@@ -14,7 +13,6 @@ interface DiscardGuard {
 
 /** Asks before the screen closes while it has unsaved input. */
 export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
-  const { t } = useTranslation();
   const isSignedIn = useSelector(selectToken) !== null;
   const [isLeavingAllowed, setIsLeavingAllowed] = useState(false);
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
@@ -30,11 +28,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
   }
 
   const discardSheet = blockedNavigation && (
-    <ConfirmSheet
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
+    <DiscardSheet
       onClose={() => setBlockedNavigation(null)}
       onConfirm={() => {
         allowLeaving();

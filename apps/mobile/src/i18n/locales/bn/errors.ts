@@ -3,13 +3,14 @@ import type { en } from '../en';
 export const errors: typeof en.errors = {
   // The app
   NO_CONNECTION: 'সংযোগ নেই। ওয়াই-ফাই বা মোবাইল ডেটা দেখে আবার চেষ্টা করুন।',
+  STORAGE_FAILED: 'এই ডিভাইসে সেভ করা যাচ্ছে না, তাই কিছু পাঠানো হয়নি। জায়গা খালি করে আবার চেষ্টা করুন।',
   OUTCOME_PENDING: 'কাজটি হয়েছে কি না এখনো দেখা হচ্ছে। এখনই আবার করবেন না।',
 
   // Any endpoint
   VALIDATION_FAILED: 'কিছু তথ্য ঠিক নেই। দেখে নিয়ে আবার চেষ্টা করুন।',
   UNAUTHENTICATED: 'আপনার সেশন শেষ। আবার লগইন করুন।',
   PERMISSION_DENIED: 'আপনার পদে এর অনুমতি নেই। সুপারভাইজারকে বলুন।',
-  NOT_FOUND: 'এই রেকর্ড আর নেই।',
+  NOT_FOUND: 'এই রেকর্ড আর নেই। ফিরে গিয়ে তালিকা রিফ্রেশ করুন।',
   IDEMPOTENCY_KEY_REUSED: 'কাজটি হয়নি। আবার চেষ্টা করুন।',
   REQUEST_ABORTED: 'কাজটি হয়নি, কিছুই বদলায়নি। আবার চেষ্টা করুন।',
   PAYLOAD_TOO_LARGE: 'একসাথে এত কিছু সেভ করা যায় না।',
@@ -52,12 +53,12 @@ export const errors: typeof en.errors = {
   SEAT_NOT_ON_TICKET: 'সিটটি আর এই টিকিটে নেই।',
   BOOKING_CLOSED: 'ছাড়ার 2 ঘণ্টা আগে বুকিং বন্ধ হয়।',
   PASSENGER_BOARDED: 'এই যাত্রী কোচে উঠে গেছেন।',
-  RESCHEDULE_NOT_ALLOWED: 'এই টিকিটের ট্রিপ বদলানো যাবে না।',
+  RESCHEDULE_NOT_ALLOWED: 'এই টিকিটের ট্রিপ বদলানো যাবে না। কারণ দেখতে টিকিটে ফিরে যান।',
   QUOTE_CHANGED: 'পরিমাণ এইমাত্র বদলেছে। দেখে নিয়ে আবার নিশ্চিত করুন।',
 
   // Payments and refunds
-  PAYMENT_REFERENCE_USED: 'এই রেফারেন্স অন্য পেমেন্টে ব্যবহার হয়েছে।',
+  PAYMENT_REFERENCE_USED: 'এই রেফারেন্স অন্য পেমেন্টে ব্যবহার হয়েছে। মিলিয়ে নিয়ে আবার লিখুন।',
   REFUND_APPROVAL_REQUIRED: 'এই রিফান্ডে সুপারভাইজারের অনুমোদন লাগবে।',
   REFUND_METHOD_MISMATCH: 'যে মাধ্যমে পেমেন্ট হয়েছে, রিফান্ডও সেই মাধ্যমে হবে।',
-  REFUND_ALREADY_PAID: 'এই রিফান্ড আগেই দেওয়া হয়েছে।',
+  REFUND_ALREADY_PAID: 'এই রিফান্ড আগেই দেওয়া হয়েছে। আবার দেবেন না।',
 };

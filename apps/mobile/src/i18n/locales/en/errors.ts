@@ -2,12 +2,13 @@ export const errors = {
   // The app
   NO_CONNECTION: 'No connection. Check Wi-Fi or mobile data, then try again.',
   OUTCOME_PENDING: 'Still checking whether that went through. Don’t repeat it yet.',
+  STORAGE_FAILED: 'Nothing was sent, because this device can’t save. Free up some space, then try again.',
 
   // Any endpoint
   VALIDATION_FAILED: 'Some details aren’t valid. Check them and try again.',
   UNAUTHENTICATED: 'Your session has ended. Sign in again.',
   PERMISSION_DENIED: 'Your role doesn’t allow this. Ask a supervisor.',
-  NOT_FOUND: 'This record no longer exists.',
+  NOT_FOUND: 'This record no longer exists. Go back and refresh the list.',
   IDEMPOTENCY_KEY_REUSED: 'That didn’t go through. Try again.',
   REQUEST_ABORTED: 'That didn’t go through, and nothing was changed. Try again.',
   PAYLOAD_TOO_LARGE: 'That is too much to save at once.',
@@ -51,12 +52,12 @@ export const errors = {
   SEAT_NOT_ON_TICKET: 'That seat is no longer on this ticket.',
   BOOKING_CLOSED: 'Booking closes 2 hours before departure.',
   PASSENGER_BOARDED: 'That passenger has already boarded.',
-  RESCHEDULE_NOT_ALLOWED: 'This ticket can’t be rescheduled.',
+  RESCHEDULE_NOT_ALLOWED: 'This ticket can’t be rescheduled. Go back to the ticket to see why.',
   QUOTE_CHANGED: 'The amount has just changed. Check it and confirm again.',
 
   // Payments and refunds
-  PAYMENT_REFERENCE_USED: 'That reference was already used for another payment.',
-  REFUND_APPROVAL_REQUIRED: 'This refund needs a supervisor.',
+  PAYMENT_REFERENCE_USED: 'That reference was already used for another payment. Check it and type it again.',
+  REFUND_APPROVAL_REQUIRED: 'This refund needs a supervisor. Ask one to approve it.',
   REFUND_METHOD_MISMATCH: 'A refund goes back the way it was paid.',
-  REFUND_ALREADY_PAID: 'This refund has already been paid.',
+  REFUND_ALREADY_PAID: 'This refund has already been paid. Don’t pay it again.',
 };

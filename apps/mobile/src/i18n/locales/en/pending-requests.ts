@@ -17,6 +17,21 @@ export const pendingRequests = {
       message: 'It was interrupted more than a day ago. The ticket shows whether it was sold.',
     },
   },
+  refund: {
+    checking: 'Checking whether the refund was recorded',
+    completed: {
+      title: 'Your last refund went through',
+      message: 'It is recorded as paid. Give the passenger the money if you haven’t yet.',
+    },
+    aborted: {
+      title: 'Your last refund didn’t go through',
+      message: 'Nothing was recorded. Make the refund again, and hand over the money only once.',
+    },
+    unknown: {
+      title: 'Check your last refund',
+      message: 'It was interrupted more than a day ago. The ticket shows whether it was paid.',
+    },
+  },
   change: {
     checking: 'Checking whether that went through',
     completed: { title: 'Your last action went through', message: 'It is saved. Don’t repeat it.' },

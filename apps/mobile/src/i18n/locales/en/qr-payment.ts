@@ -14,6 +14,8 @@ export const qrPayment = {
   choosePayment: 'Choose how to pay',
   startAgain: 'Start again',
   statusUnknown: 'The payment service isn’t answering. The passenger may have paid, so we keep checking.',
+  offline:
+    'Can’t check the payment until the connection is back. Ask the passenger before taking it another way.',
   confirming: { title: 'Code scanned', message: 'Ask the passenger to confirm the payment on their phone.' },
   timeout: {
     title: 'The payment service isn’t answering',
