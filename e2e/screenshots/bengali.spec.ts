@@ -1,4 +1,3 @@
-import { bn } from '@bus/mobile/src/i18n/locales/bn/index';
 import { TODAY } from '@bus/test/clock';
 import { createTestCompany } from '@bus/test/factories/companies';
 import { createDeposit } from '@bus/test/factories/money';
@@ -17,7 +16,7 @@ async function chooseBengali(page) {
 async function openAppInBengali(openApp, client) {
   const page = await openApp({ client, url: '/more' });
   await chooseBengali(page);
-  await getText(page, bn.session.signOut).waitFor();
+  await getText(page, 'লগআউট').waitFor();
   return page;
 }
 
@@ -42,48 +41,48 @@ async function createCompanyWithSale() {
 test('sign-in in Bengali', async ({ openApp }) => {
   const page = await openApp();
   await chooseBengali(page);
-  await captureBengaliScreen(page, 'sign-in', bn.session.appName);
+  await captureBengaliScreen(page, 'sign-in', 'বাস টিকিট কাউন্টার');
   await pressButton(page, /^ভাষা/);
-  await captureBengaliScreen(page, 'language', bn.language.help);
+  await captureBengaliScreen(page, 'language', 'এই ডিভাইসের স্ক্রিন, নোটিফিকেশন ও প্রিন্টে');
 });
 
 test('a sale in Bengali', async ({ openApp }) => {
   const { company } = await createCompanyWithSale();
   const page = await openAppInBengali(openApp, company.agent);
-  await pressControl(page, 'tab', bn.navigation.home);
-  await captureBengaliScreen(page, 'dashboard', bn.dashboard.nextDepartures);
+  await pressControl(page, 'tab', 'হোম');
+  await captureBengaliScreen(page, 'dashboard', 'এরপর ছাড়বে');
 
-  await pressControl(page, 'tab', bn.navigation.sell);
+  await pressControl(page, 'tab', 'বিক্রি');
   await pressControl(page, 'radio', 'Chattogram');
   await captureBengaliScreen(page, 'trip-search', /^1টি ট্রিপ/);
-  await pressButton(page, bn.common.chooseDate);
-  await captureBengaliScreen(page, 'calendar', bn.common.chooseDate);
+  await pressButton(page, 'তারিখ বাছুন');
+  await captureBengaliScreen(page, 'calendar', 'তারিখ বাছুন');
   await page.keyboard.press('Escape');
 
   await pressButton(page, /^11:30/);
   await pressButton(page, 'সিট C1, খালি');
   await pressButton(page, 'সিট C2, খালি');
-  await captureBengaliScreen(page, 'seat-map', bn.seatMap.continue);
+  await captureBengaliScreen(page, 'seat-map', 'এগিয়ে যান');
 
-  await pressButton(page, bn.seatMap.continue);
-  await fillField(page, bn.checkout.phone, '01700 000123');
+  await pressButton(page, 'এগিয়ে যান');
+  await fillField(page, 'মোবাইল', '01700 000123');
   await pressControl(page, 'radio', '৳2,000');
-  await captureBengaliScreen(page, 'checkout', bn.checkout.returning);
+  await captureBengaliScreen(page, 'checkout', 'পুরোনো যাত্রী');
 
   await pressButton(page, /^বিক্রি ·/);
-  await captureBengaliScreen(page, 'ticket', bn.tickets.giveChange);
+  await captureBengaliScreen(page, 'ticket', 'ফেরত দিন');
 });
 
 test('tickets and departures in Bengali', async ({ openApp }) => {
   const { company, trip, ticket } = await createCompanyWithSale();
   const page = await openAppInBengali(openApp, company.supervisor);
   await page.goto('/find');
-  await captureBengaliScreen(page, 'ticket-search', bn.ticketSearch.recent);
+  await captureBengaliScreen(page, 'ticket-search', 'সাম্প্রতিক টিকিট');
   await page.goto(`/tickets/${ticket.id}`);
-  await pressButton(page, bn.tickets.actions.refund);
-  await captureBengaliScreen(page, 'refund', bn.refunds.totals.cash);
+  await pressButton(page, 'রিফান্ড');
+  await captureBengaliScreen(page, 'refund', 'ক্যাশে রিফান্ড');
   await page.goto(`/trips/${trip.id}`);
-  await captureBengaliScreen(page, 'trip', bn.departures.stops);
+  await captureBengaliScreen(page, 'trip', 'স্টপেজ');
   await page.goto(`/trips/${trip.id}/boarding`);
   await captureBengaliScreen(page, 'boarding', 'A1');
 });
@@ -94,17 +93,17 @@ test('money and notifications in Bengali', async ({ openApp }) => {
   await createNotification(company);
   const page = await openAppInBengali(openApp, company.agent);
   await page.goto('/reports');
-  await captureBengaliScreen(page, 'reports', bn.reports.charts.daily);
+  await captureBengaliScreen(page, 'reports', 'পেমেন্টের মাধ্যম অনুযায়ী নিট বিক্রি');
   await page.goto('/account');
-  await captureBengaliScreen(page, 'account', bn.balances.owedToOffice);
+  await captureBengaliScreen(page, 'account', 'অফিসের পাওনা ক্যাশ');
   await page.goto('/notifications');
-  await captureBengaliScreen(page, 'notifications', bn.notifications.markAllRead);
+  await captureBengaliScreen(page, 'notifications', 'সব পড়েছি');
 });
 
 test('More and Setup in Bengali', async ({ openApp }) => {
   const { company } = await createCompanyWithSale();
   const page = await openAppInBengali(openApp, company.admin);
-  await captureBengaliScreen(page, 'more', bn.language.title);
-  await pressButton(page, bn.setup.title);
-  await captureBengaliScreen(page, 'setup', bn.network.home.networkSection);
+  await captureBengaliScreen(page, 'more', 'ভাষা');
+  await pressButton(page, 'সেটআপ');
+  await captureBengaliScreen(page, 'setup', 'রুট ও ট্রিপ');
 });
