@@ -35,7 +35,7 @@ await runCommand(async () => {
     tripChangeBus: startTripChangeBus(config.DATABASE_URL, logger),
   };
 
-  const worker = await startWorker(pool, dependencies);
+  const worker = startWorker(pool, dependencies);
   const app = buildApp(dependencies);
   const shutdownSignal = waitForShutdownSignal();
   await app.listen({ host: config.HOST, port: config.PORT });

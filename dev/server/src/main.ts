@@ -31,7 +31,7 @@ await runCommand(async () => {
 
   const app = buildDevApp(environment);
   await app.listen({ host: process.env.HOST ?? 'localhost', port: SERVER_PORT });
-  const worker = await startWorker(environment.pool, environment);
+  const worker = startWorker(environment.pool, environment);
   const expo = spawnExpo('dev/mobile', ['start', '--dev-client', '--port', String(PREVIEW_PORT)]);
   printInstructions();
 
