@@ -1,7 +1,16 @@
+import { advanceClock, runJobs } from '../clock';
 import { enablePaymentGateway } from '../payment-gateway';
 import { createTestCompany } from './companies';
 import { createTrip } from './network';
 import { createHold, createPendingCharge } from './tickets';
+
+export const OVERPAYMENT_REFUND = { kind: 'overpayment', status: 'due', amountCents: 50_000, feeCents: 0 };
+export const WITHOUT_CALLBACK = { shouldSendCallback: false };
+
+export async function runJobsAfter(minutes) {
+  await advanceClock({ minutes });
+  await runJobs();
+}
 
 /**
  * Creates a company with a fake gateway, and a hold of seat A1 whose QR charge is requested.

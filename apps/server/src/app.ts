@@ -5,9 +5,10 @@ import { registerAccessControl } from './http/access-control';
 import type { Api } from './http/api';
 import { handleError, handleUnknownEndpoint } from './http/error-handler';
 import { registerIdempotencyEndpoints } from './http/idempotency';
+import { registerJsonBodyParser } from './http/json-body';
 import { registerOpenApi, registerServiceEndpoints } from './http/service-endpoints';
-import { registerChargeEndpoints } from './modules/charges/endpoints';
 import { registerWebSockets } from './http/web-sockets';
+import { registerChargeEndpoints } from './modules/charges/endpoints';
 import { registerDepartureEndpoints } from './modules/departures/endpoints';
 import { registerDepositEndpoints } from './modules/deposits/endpoints';
 import { registerIdentityEndpoints } from './modules/identity/endpoints';
@@ -71,6 +72,7 @@ export function buildApp(dependencies: Dependencies): Api {
   app.addHook('preClose', async () => {
     app.server.keepAliveTimeout = 1;
   });
+  registerJsonBodyParser(app);
   registerOpenApi(app);
   registerWebSockets(app);
   app.register(registerGuardedEndpoints);

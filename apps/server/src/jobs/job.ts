@@ -3,7 +3,10 @@ import { sql } from 'kysely';
 import type { Dependencies } from '../context';
 import type { Database } from '../db/schema';
 
-const MAX_ATTEMPT_COUNT = 8;
+// Retries back off exponentially: 8 attempts span half an hour, and 25 span almost four days.
+const DEFAULT_MAX_ATTEMPT_COUNT = 8;
+/** For a job that can be the only way to learn of a payment, and so must outlast a gateway outage. */
+export const GATEWAY_MAX_ATTEMPT_COUNT = 25;
 
 export const EVERY_MINUTE = { intervalMs: MINUTE_MS };
 export const EVERY_HOUR = { intervalMs: HOUR_MS };
@@ -17,9 +20,14 @@ export interface Job {
 }
 
 /** Enqueues a job. Inside a transaction, the job exists only if the transaction commits. */
-export async function enqueueJob(db: Database, name: string, payload: object): Promise<void> {
+export async function enqueueJob(
+  db: Database,
+  name: string,
+  payload: object,
+  maxAttemptCount = DEFAULT_MAX_ATTEMPT_COUNT,
+): Promise<void> {
   await sql`
-    select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, max_attempts => ${MAX_ATTEMPT_COUNT})
+    select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, max_attempts => ${maxAttemptCount})
   `.execute(db);
 }
 

@@ -11,6 +11,7 @@ const notificationKindSchema = z.enum([
   'refund_approval_requested',
   'refund_approved',
   'late_payment',
+  'wrong_currency_payment',
 ]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 

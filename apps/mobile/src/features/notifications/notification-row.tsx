@@ -26,6 +26,7 @@ const APPEARANCE_BY_KIND: Record<NotificationKind, { icon: LucideIcon; tone: Ton
   refund_approval_requested: { icon: Undo2, tone: 'warning' },
   refund_approved: { icon: BadgeCheck, tone: 'success' },
   late_payment: { icon: QrCode, tone: 'danger' },
+  wrong_currency_payment: { icon: QrCode, tone: 'danger' },
 };
 
 interface NotificationRowProps {

@@ -14,7 +14,14 @@ function EventRow({ event }: { event: TicketEvent }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const formatMoney = useMoneyFormatter();
-  const { previousSeatNumbers, seatNumbers, amountCents, pnr, reason = null } = event.details;
+  const {
+    previousSeatNumbers,
+    seatNumbers,
+    amountCents,
+    pnr,
+    reason = null,
+    reference = null,
+  } = event.details;
   const titleParts = [
     t(`tickets.events.${event.type}`),
     [previousSeatNumbers?.join(', '), seatNumbers?.join(', ')].filter(Boolean).join(' → '),
@@ -24,7 +31,7 @@ function EventRow({ event }: { event: TicketEvent }): ReactNode {
   return (
     <DetailRow
       title={titleParts.filter(Boolean).join(' · ')}
-      details={[event.userName ?? t('tickets.automatic'), event.counterName, reason]}
+      details={[event.userName ?? t('tickets.automatic'), event.counterName, reason, reference]}
       value={formatDateTime(event.createdAt, today)}
     />
   );

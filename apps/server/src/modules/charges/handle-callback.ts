@@ -1,7 +1,7 @@
 import { idSchema } from '@bus/contract';
 import type { Dependencies } from '../../context';
 import { AppError } from '../../errors';
-import { enqueueJob } from '../../jobs/job';
+import { enqueueJob, GATEWAY_MAX_ATTEMPT_COUNT } from '../../jobs/job';
 import { type GatewayCallback, GatewayUnavailableError } from '../../services/payment-gateway';
 import { SYNCHRONIZE_CHARGE_JOB_NAME } from './jobs';
 import { selectCharges } from './queries';
@@ -31,6 +31,6 @@ export async function handleCallback(
     await synchronizeCharge(dependencies, gateway, payment);
   } catch (error) {
     if (!(error instanceof GatewayUnavailableError)) throw error;
-    await enqueueJob(db, SYNCHRONIZE_CHARGE_JOB_NAME, { paymentId });
+    await enqueueJob(db, SYNCHRONIZE_CHARGE_JOB_NAME, { paymentId }, GATEWAY_MAX_ATTEMPT_COUNT);
   }
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Dependencies } from '../../context';
 import type { Database } from '../../db/schema';
 import { EVERY_MINUTE, type Job } from '../../jobs/job';
+import { splitIntoBatches } from '../../values/batches';
 import { CANCEL_CHARGE_JOB_NAME, type PaymentRecord } from '../payments/queries';
 import { selectCharges } from './queries';
 import { settleCharge } from './settle-charge';
@@ -35,8 +36,8 @@ async function pollPendingCharges(dependencies: Dependencies): Promise<void> {
     }
   }
 
-  for (let index = 0; index < payments.length; index += CONCURRENT_POLL_COUNT) {
-    await Promise.all(payments.slice(index, index + CONCURRENT_POLL_COUNT).map(pollPayment));
+  for (const batch of splitIntoBatches(payments, CONCURRENT_POLL_COUNT)) {
+    await Promise.all(batch.map(pollPayment));
   }
 }
 

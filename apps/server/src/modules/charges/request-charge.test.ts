@@ -3,11 +3,12 @@ import { readBody } from '@bus/test/api-client';
 import { advanceClock, runJobs } from '@bus/test/clock';
 import { startQrSale } from '@bus/test/factories/charges';
 import { createTestCompany } from '@bus/test/factories/companies';
-import { getSeat, getTicket } from '@bus/test/factories/tickets';
+import { markDeparted } from '@bus/test/factories/departures';
+import { getSeat, getTicket, requestSale } from '@bus/test/factories/tickets';
 import { listCharges, setChargeStatus, setGatewayMode } from '@bus/test/payment-gateway';
 import { setUpTestServer } from '@bus/test/server/set-up-test-server';
 
-setUpTestServer();
+const server = setUpTestServer();
 const SCAN = { scannedCode: 'hQVDUFYwMQ' };
 
 function requestCharge(client, payment, body) {
@@ -104,4 +105,30 @@ test("another company's payment cannot be charged", async () => {
   const { agent } = await createTestCompany();
 
   expect(await requestCharge(agent, payment)).toMatchObject({ status: 404 });
+});
+
+test('a scanned code is not charged after the coach has departed', async () => {
+  const { company, trip, payment } = await startQrSale();
+  await markDeparted(company, trip);
+
+  const response = await requestCharge(company.agent, payment, SCAN);
+
+  expect(response.body.code).toBe('TRIP_DEPARTED');
+});
+
+test('a charge that the gateway creates after its cancellation is cancelled again', async () => {
+  const { company, ticket, payment } = await startQrSale({ gateway: { mode: 'timeout' } });
+  await setGatewayMode(company, 'normal');
+  const gateway = server.paymentGateways.get(company.code);
+  const { createQrCharge } = gateway;
+  gateway.createQrCharge = async (request) => {
+    await requestSale(company.agent, ticket);
+    await runJobs();
+    return createQrCharge(request);
+  };
+
+  await requestCharge(company.agent, payment);
+  await runJobs();
+
+  expect(await listCharges(company)).toMatchObject([{ status: 'cancelled' }]);
 });

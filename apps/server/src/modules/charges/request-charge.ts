@@ -9,13 +9,16 @@ import {
   type PaymentGateway,
 } from '../../services/payment-gateway';
 import {
+  cancelPendingCharges,
   convertToPayment,
   getPaymentRecord,
   insertPayment,
-  cancelPendingCharges,
   type PaymentRecord,
 } from '../payments/queries';
-import { lockTripOfTicket } from '../trips/lock-trip';
+import { getTicketRecord } from '../tickets/queries';
+import { getTicketTripStatus } from '../tickets/status';
+import { assertTripOpen } from '../trips/departure-rules';
+import { lockCharge } from './lock-charge';
 import { type GatewayReport, isChargeOverdue, settleCharge } from './settle-charge';
 import { buildChargeLookup, synchronizeCharge } from './synchronize-charge';
 
@@ -56,16 +59,14 @@ async function createCharge(
 /** Replaces a pending payment with a copy that has no charge yet. Any other payment is returned unchanged. */
 function replacePendingPayment(
   context: ActorContext,
-  { id, companyId, ticketId }: PaymentRecord,
+  displayedPayment: PaymentRecord,
 ): Promise<PaymentRecord> {
   return runTransaction(context, async (transaction) => {
-    const { db } = transaction;
-    await lockTripOfTicket(transaction, companyId, ticketId);
-    const payment = await getPaymentRecord(db, companyId, id);
+    const { payment } = await lockCharge(transaction, displayedPayment);
     if (payment.status !== 'pending') return payment;
 
-    await cancelPendingCharges(db, ticketId);
-    return insertPayment(db, { ...payment, reference: null, qrText: null });
+    await cancelPendingCharges(transaction.db, payment.ticketId);
+    return insertPayment(transaction.db, { ...payment, reference: null, qrText: null });
   });
 }
 
@@ -109,8 +110,13 @@ export async function requestCharge(
   const { db, actor, clock, paymentGateways } = context;
   const payment = await getPaymentRecord(db, actor.company.id, paymentId);
   const gateway = paymentGateways.get(actor.company.code);
+  const now = clock.now();
+  if (gateway === undefined || payment.status !== 'pending' || isChargeOverdue(payment, now)) {
+    return pollCharge(context, paymentId);
+  }
 
-  if (gateway === undefined || isChargeOverdue(payment, clock.now())) return pollCharge(context, paymentId);
+  const ticket = await getTicketRecord(db, actor.company.id, payment.ticketId);
+  assertTripOpen(ticket.tripId, getTicketTripStatus(ticket, now));
   if (scannedCode !== undefined) return requestScannedCharge(context, gateway, payment, scannedCode);
   return resolveChargeState(context, payment, () =>
     createCharge(context, payment, (request) => gateway.createQrCharge(request)),

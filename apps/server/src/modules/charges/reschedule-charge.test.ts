@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { readBody } from '@bus/test/api-client';
 import { advanceClock, runJobs } from '@bus/test/clock';
 import { createTestCompany } from '@bus/test/factories/companies';
+import { boardTicket, cancelTrip } from '@bus/test/factories/departures';
 import {
   createGatewayCharge,
   createHold,
@@ -10,8 +11,9 @@ import {
   getTicket,
   refundTicket,
   requestReschedule,
+  rescheduleTicket,
 } from '@bus/test/factories/tickets';
-import { enablePaymentGateway, setChargeStatus } from '@bus/test/payment-gateway';
+import { enablePaymentGateway, listCharges, setChargeStatus } from '@bus/test/payment-gateway';
 import { setUpTestServer } from '@bus/test/server/set-up-test-server';
 
 setUpTestServer();
@@ -59,9 +61,14 @@ test('a charge that started before the 2-hour cutoff completes after it', async 
   expect(await getTicket(company.agent, newTicket)).toMatchObject({ status: 'sold' });
 });
 
-test('a difference paid after the old ticket was refunded is an overpayment', async () => {
+test.each([
+  ['was refunded', (company, ticket) => refundTicket(company.agent, ticket)],
+  ['was rescheduled to a third trip', (company, ticket) => rescheduleTicket(company, ticket)],
+  ['was used to board', boardTicket],
+  ['lost its trip to a cancellation', (company, ticket) => cancelTrip(company, { id: ticket.tripId })],
+])('a difference paid after the old ticket %s is an overpayment', async (_description, changeTicket) => {
   const { company, oldTicket, newTicket, payment } = await startQrReschedule();
-  await refundTicket(company.agent, oldTicket);
+  await changeTicket(company, oldTicket);
 
   await setChargeStatus(company, payment.id, 'paid');
 
@@ -69,4 +76,13 @@ test('a difference paid after the old ticket was refunded is an overpayment', as
     status: 'held',
     refunds: [{ kind: 'overpayment', amountCents: 20_000 }],
   });
+});
+
+test("cancelling the old ticket's trip cancels the charge for its surcharge", async () => {
+  const { company, oldTicket } = await startQrReschedule();
+
+  await cancelTrip(company, { id: oldTicket.tripId });
+  await runJobs();
+
+  expect(await listCharges(company)).toMatchObject([{ status: 'cancelled' }]);
 });

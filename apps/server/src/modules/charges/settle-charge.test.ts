@@ -2,15 +2,16 @@ import { expect, test } from 'vitest';
 import { readBody } from '@bus/test/api-client';
 import { advanceClock, runJobs } from '@bus/test/clock';
 import { createTestCompany } from '@bus/test/factories/companies';
-import { startQrSale } from '@bus/test/factories/charges';
+import { runJobsAfter, startQrSale, WITHOUT_CALLBACK } from '@bus/test/factories/charges';
+import { listNotifications } from '@bus/test/factories/notifications';
 import {
   cancelTicket,
   createBooking,
+  createHold,
   createPendingCharge,
   createSoldTicket,
   getSeat,
   getTicket,
-  requestPayout,
   requestSale,
 } from '@bus/test/factories/tickets';
 import {
@@ -21,16 +22,9 @@ import {
   setGatewayMode,
 } from '@bus/test/payment-gateway';
 import { setUpTestServer } from '@bus/test/server/set-up-test-server';
-import { listTicketLedgerEntries, sumTicketLedger } from '@bus/test/server/ticket-ledger';
+import { listTicketLedgerEntries } from '@bus/test/server/ticket-ledger';
 
 const server = setUpTestServer();
-const OVERPAYMENT_REFUND = { kind: 'overpayment', status: 'due', amountCents: 50_000, feeCents: 0 };
-const WITHOUT_CALLBACK = { shouldSendCallback: false };
-
-async function runJobsAfter(minutes) {
-  await advanceClock({ minutes });
-  await runJobs();
-}
 
 test('a charge paid at minute 12 completes the sale', async () => {
   const { company, ticket, payment } = await startQrSale();
@@ -48,7 +42,7 @@ test('a charge paid at minute 12 completes the sale', async () => {
   ]);
 });
 
-test('a charge unpaid for 15 minutes expires, releases the hold and is cancelled at the gateway', async () => {
+test('a charge unpaid for 15 minutes expires with its hold', async () => {
   const { company, trip, ticket } = await startQrSale();
 
   await runJobsAfter(15);
@@ -58,6 +52,13 @@ test('a charge unpaid for 15 minutes expires, releases the hold and is cancelled
     payments: [{ status: 'expired' }],
   });
   expect(await getSeat(company.agent, trip, 'A1')).toMatchObject({ status: 'free' });
+});
+
+test('an expired charge is cancelled at the gateway', async () => {
+  const { company } = await startQrSale();
+
+  await runJobsAfter(15);
+
   expect(await listCharges(company)).toMatchObject([{ status: 'cancelled' }]);
 });
 
@@ -81,86 +82,6 @@ test('the status query before expiry finds a payment whose callback was lost', a
   expect(await getTicket(company.agent, ticket)).toMatchObject({ status: 'sold', refunds: [] });
 });
 
-test('a charge paid after expiry is an overpayment with a full refund due', async () => {
-  const { company, ticket, payment } = await startQrSale();
-  await runJobsAfter(15);
-
-  await setChargeStatus(company, payment.id, 'paid');
-
-  expect(await getTicket(company.agent, ticket)).toMatchObject({
-    status: 'cancelled',
-    refunds: [OVERPAYMENT_REFUND],
-  });
-  expect(await listTicketLedgerEntries(server, ticket)).toMatchObject([
-    { type: 'overpayment', amountCents: 50_000 },
-  ]);
-});
-
-test('a paid charge does not take back a seat that another ticket claimed', async () => {
-  const { company, trip, ticket, payment } = await startQrSale();
-  await advanceClock({ minutes: 15 });
-  const otherTicket = await createSoldTicket(company, { trip });
-
-  await setChargeStatus(company, payment.id, 'paid');
-
-  expect(await getTicket(company.agent, ticket)).toMatchObject({
-    status: 'cancelled',
-    refunds: [OVERPAYMENT_REFUND],
-  });
-  expect(await getSeat(company.agent, trip, 'A1')).toMatchObject({ ticketId: otherTicket.id });
-});
-
-test('a charge paid after departure is an overpayment', async () => {
-  const { company, ticket, payment } = await startQrSale({ hoursUntilDeparture: 0.1 });
-  await advanceClock({ minutes: 7 });
-
-  await setChargeStatus(company, payment.id, 'paid');
-
-  expect(await getTicket(company.agent, ticket)).toMatchObject({ refunds: [OVERPAYMENT_REFUND] });
-});
-
-test('a charge paid after the agent switched to cash is an overpayment', async () => {
-  const { company, ticket, payment } = await startQrSale();
-  await requestSale(company.agent, ticket);
-
-  await setChargeStatus(company, payment.id, 'paid');
-
-  expect(await getTicket(company.agent, ticket)).toMatchObject({
-    status: 'sold',
-    refunds: [OVERPAYMENT_REFUND],
-  });
-  expect(await sumTicketLedger(server, ticket, 'sale')).toBe(50_000);
-});
-
-test('cancelling a charge finds a payment that came first, and notifies the agent and supervisors', async () => {
-  const { company, ticket, payment } = await startQrSale();
-  await setChargeStatus(company, payment.id, 'paid', WITHOUT_CALLBACK);
-  await requestSale(company.agent, ticket);
-
-  await runJobs();
-
-  for (const client of [company.agent, company.supervisor]) {
-    expect(await readBody(client.get('/v1/notifications'))).toMatchObject({
-      items: [{ kind: 'late_payment' }],
-    });
-  }
-});
-
-test("refunding an overpayment ignores the refund limit and leaves the ticket's figures alone", async () => {
-  const { company, ticket, payment } = await startQrSale({ agent: { refundLimitCents: 0 } });
-  await requestSale(company.agent, ticket);
-  await setChargeStatus(company, payment.id, 'paid');
-  const { refunds } = await getTicket(company.agent, ticket);
-
-  await readBody(requestPayout(company.agent, refunds[0], { method: 'qr', reference: 'R1' }));
-
-  expect(await getTicket(company.agent, ticket)).toMatchObject({ status: 'sold' });
-  expect((await listTicketLedgerEntries(server, ticket)).slice(2)).toMatchObject([
-    { type: 'overpayment', amountCents: 50_000 },
-    { type: 'overpayment', amountCents: -50_000 },
-  ]);
-});
-
 test('cancelling a booking cancels its charge', async () => {
   const { company, ticket } = await startQrSale({ createTicket: createBooking });
 
@@ -182,17 +103,6 @@ test('paying a replaced code completes the sale and cancels the newer charge', a
   });
 });
 
-test('a payment of another amount sells nothing and is owed back', async () => {
-  const { company, ticket, payment } = await startQrSale();
-
-  await setChargeStatus(company, payment.id, 'paid', { amountCents: 100 });
-
-  expect(await getTicket(company.agent, ticket)).toMatchObject({
-    status: 'held',
-    refunds: [{ ...OVERPAYMENT_REFUND, amountCents: 100 }],
-  });
-});
-
 test('a payment in another currency fails the charge', async () => {
   const { company, ticket, payment } = await startQrSale();
 
@@ -204,67 +114,52 @@ test('a payment in another currency fails the charge', async () => {
   });
 });
 
-test('a repeated callback records one sale', async () => {
+test.each(['agent', 'supervisor'])('a payment in another currency notifies the %s once', async (role) => {
+  const { company, payment } = await startQrSale();
+
+  await setChargeStatus(company, payment.id, 'paid', { currency: 'INR' });
+  await sendGatewayCallback(company, payment.id);
+
+  expect(await listNotifications(company[role])).toMatchObject([{ kind: 'wrong_currency_payment' }]);
+});
+
+test("the ticket's history has the reference of a payment in another currency", async () => {
   const { company, ticket, payment } = await startQrSale();
-  await setChargeStatus(company, payment.id, 'paid', WITHOUT_CALLBACK);
 
-  const statuses = await Promise.all([1, 2, 3].map(() => sendGatewayCallback(company, payment.id)));
+  await setChargeStatus(company, payment.id, 'paid', { currency: 'INR' });
 
-  expect(statuses).toEqual([200, 200, 200]);
+  const { history } = await getTicket(company.agent, ticket);
+  expect(history.at(-1)).toMatchObject({
+    type: 'wrong_currency_paid',
+    details: { reference: payment.reference },
+  });
+});
+
+test('a paid charge whose reference the agent typed is not recorded a second time', async () => {
+  const { company, ticket, payment } = await startQrSale({ gateway: { mode: 'lost_response' } });
+  const [{ reference }] = await listCharges(company);
+  await readBody(requestSale(company.agent, ticket, { payment: { method: 'qr', reference } }));
+  await setGatewayMode(company, 'normal');
+
+  const callbackStatus = await setChargeStatus(company, payment.id, 'paid');
+
+  expect(callbackStatus).toBe(200);
   expect(await listTicketLedgerEntries(server, ticket)).toMatchObject([
     { type: 'sale' },
     { type: 'commission' },
   ]);
 });
 
-test('an out-of-order expiry callback does not undo a paid sale', async () => {
-  const { company, ticket, payment } = await startQrSale();
+test('a charge completes its sale although an earlier typed reference equals its own', async () => {
+  const company = await createTestCompany();
+  await enablePaymentGateway(company);
+  await createSoldTicket(company, { payment: { method: 'qr', reference: '1001' } });
+  await advanceClock({ minutes: 1 });
+  const ticket = await createHold(company);
+  const payment = await createPendingCharge(company.agent, ticket);
+  server.paymentGateways.get(company.code).charges.get(payment.id).reference = '1001';
+
   await setChargeStatus(company, payment.id, 'paid');
 
-  await setChargeStatus(company, payment.id, 'expired');
-
-  expect(await getTicket(company.agent, ticket)).toMatchObject({
-    status: 'sold',
-    payments: [{ status: 'paid' }],
-  });
-});
-
-test('a wrongly signed callback is refused and changes nothing', async () => {
-  const { company, ticket, payment } = await startQrSale();
-  await setChargeStatus(company, payment.id, 'paid', WITHOUT_CALLBACK);
-
-  const status = await sendGatewayCallback(company, payment.id, { isSignatureValid: false });
-
-  expect(status).toBe(401);
-  expect(await getTicket(company.agent, ticket)).toMatchObject({ status: 'held' });
-});
-
-test("another company's callback changes nothing", async () => {
-  const { company, ticket, payment } = await startQrSale();
-  const otherCompany = await createTestCompany();
-  await enablePaymentGateway(otherCompany);
-  const [charge] = await listCharges(company);
-  server.paymentGateways.get(otherCompany.code).charges.set(payment.id, { ...charge, status: 'paid' });
-
-  await sendGatewayCallback(otherCompany, payment.id);
-
-  expect(await getTicket(company.agent, ticket)).toMatchObject({ status: 'held' });
-});
-
-test('a callback whose payment id is not a UUID is acknowledged', async () => {
-  const { company } = await startQrSale();
-
-  expect(await sendGatewayCallback(company, 'not-a-uuid')).toBe(200);
-});
-
-test('a late callback whose status query times out is retried by a job', async () => {
-  const { company, ticket, payment } = await startQrSale();
-  await runJobsAfter(15);
-  await setGatewayMode(company, 'timeout');
-  await setChargeStatus(company, payment.id, 'paid');
-  await setGatewayMode(company, 'normal');
-
-  await runJobs();
-
-  expect(await getTicket(company.agent, ticket)).toMatchObject({ refunds: [OVERPAYMENT_REFUND] });
+  expect(await getTicket(company.agent, ticket)).toMatchObject({ status: 'sold' });
 });

@@ -1,36 +1,27 @@
 import { type Dependencies, runTransaction, type TransactionContext } from '../../context';
 import type { Database } from '../../db/schema';
+import { enqueueJob, GATEWAY_MAX_ATTEMPT_COUNT } from '../../jobs/job';
 import type { Charge } from '../../services/payment-gateway';
 import { getActor } from '../identity/actor-queries';
 import {
+  CANCEL_CHARGE_JOB_NAME,
   cancelPendingCharges,
   getPaymentRecord,
   type PaymentRecord,
   updatePayment,
 } from '../payments/queries';
-import { lockReschedulePair } from '../reschedules/reschedule-pair';
 import { recordTicketExpiry } from '../sales/expire-tickets';
 import { insertTicketEvent } from '../tickets/history';
-import { lockTicket } from '../tickets/queries';
-import { type LockedCharge, settlePaidCharge } from './settle-paid-charge';
+import { lockCharge, type LockedCharge } from './lock-charge';
+import { findOtherPaymentByReference } from './queries';
+import { reportWrongCurrency } from './report-wrong-currency';
+import { settlePaidCharge } from './settle-paid-charge';
 
 /** What the gateway reported: a charge, its refusal to create one, or null if it has none. */
 export type GatewayReport = Charge | { status: 'refused' } | null;
 
 export function isChargeOverdue(payment: PaymentRecord, now: Date): boolean {
   return payment.expiresAt !== null && payment.expiresAt <= now;
-}
-
-async function lockCharge(
-  context: TransactionContext,
-  { id, companyId, ticketId, rescheduledTicketId }: PaymentRecord,
-): Promise<LockedCharge> {
-  const { oldTicket, newTicket: ticket } =
-    rescheduledTicketId === null
-      ? { oldTicket: null, newTicket: await lockTicket(context, companyId, ticketId) }
-      : await lockReschedulePair(context, companyId, rescheduledTicketId, ticketId);
-  const payment = await getPaymentRecord(context.db, companyId, id);
-  return { payment, ticket, oldTicket, now: context.clock.now() };
 }
 
 /** The seats stay held or booked, so that the passenger can pay another way. */
@@ -46,35 +37,59 @@ async function expireCharge(db: Database, { ticket, now }: LockedCharge): Promis
   if (ticket.status === 'held') await recordTicketExpiry(db, ticket, now);
 }
 
+async function savePendingCharge(db: Database, payment: PaymentRecord, charge: Charge): Promise<void> {
+  const otherPayment = await findOtherPaymentByReference(db, payment, charge.reference);
+  const reference = otherPayment === undefined ? charge.reference : null;
+  await updatePayment(db, payment.id, { reference, qrText: charge.qrText });
+}
+
+async function applyPaidReport(
+  context: TransactionContext,
+  locked: LockedCharge,
+  charge: Charge,
+): Promise<void> {
+  const { db } = context;
+  const { payment } = locked;
+  const { amountCents } = charge;
+  const actor = await getActor(db, payment.userId);
+  const otherPayment = await findOtherPaymentByReference(db, payment, charge.reference);
+  const isCompanyCurrency = charge.currency === actor.company.currency;
+  // During a gateway outage, an agent can record this money by typing the reference from the passenger's wallet.
+  const isAlreadyRecorded =
+    otherPayment?.isGatewayCharge === false &&
+    otherPayment.amountCents === amountCents &&
+    otherPayment.createdAt >= payment.createdAt;
+
+  if (isCompanyCurrency && amountCents > 0 && !isAlreadyRecorded) {
+    const reference = otherPayment === undefined ? charge.reference : null;
+    return settlePaidCharge({ ...context, actor }, locked, { amountCents, reference });
+  }
+  if (payment.status === 'pending') await failCharge(db, locked);
+  if (!isCompanyCurrency) await reportWrongCurrency({ ...context, actor }, locked, charge);
+}
+
 async function applyReport(
   context: TransactionContext,
   locked: LockedCharge,
   report: GatewayReport,
 ): Promise<void> {
-  const { db, logger } = context;
+  const { db } = context;
   const { payment, now } = locked;
   if (payment.status === 'paid' || payment.status === 'refunded') return;
+  if (report?.status === 'paid') return applyPaidReport(context, locked, report);
 
-  if (report?.status === 'paid') {
-    const actor = await getActor(db, payment.userId);
-    const isRecordable = report.currency === actor.company.currency && report.amountCents > 0;
-    if (isRecordable) return settlePaidCharge({ ...context, actor }, locked, report);
-
-    const { currency, amountCents, reference } = report;
-    logger.error(
-      { paymentId: payment.id, currency, amountCents, reference },
-      'Paid charge has an unusable amount or currency',
-    );
-    if (payment.status === 'pending') await failCharge(db, locked);
+  if (payment.status !== 'pending') {
+    // The first cancellation can reach the gateway before the request that creates the charge.
+    if (report?.status === 'pending') {
+      await enqueueJob(db, CANCEL_CHARGE_JOB_NAME, { paymentId: payment.id }, GATEWAY_MAX_ATTEMPT_COUNT);
+    }
     return;
   }
 
-  if (payment.status !== 'pending') return;
   const hasEnded = report?.status === 'expired' || report?.status === 'cancelled';
   if (hasEnded || isChargeOverdue(payment, now)) return expireCharge(db, locked);
   if (report?.status === 'failed' || report?.status === 'refused') return failCharge(db, locked);
-  if (report !== null)
-    await updatePayment(db, payment.id, { reference: report.reference, qrText: report.qrText });
+  if (report !== null) await savePendingCharge(db, payment, report);
 }
 
 /**

@@ -1,6 +1,5 @@
 import type { ActorTransactionContext } from '../../context';
 import type { Database } from '../../db/schema';
-import type { Charge } from '../../services/payment-gateway';
 import { addMinutes } from '../../values/business-time';
 import { insertLedgerEntries } from '../ledger/entries';
 import { notifyUsers } from '../notifications/notify-users';
@@ -13,25 +12,22 @@ import { insertTicketEvent } from '../tickets/history';
 import type { TicketRecord } from '../tickets/queries';
 import { getEffectiveStatus, getTicketTripStatus } from '../tickets/status';
 import { isTripOpen } from '../trips/departure-rules';
+import type { LockedCharge } from './lock-charge';
 
 /** The last status query of a charge runs up to one job interval after its expiry. */
 const SETTLEMENT_GRACE_MINUTES = 2;
 
-/** A charge with its tickets, read under their trips' locks. */
-export interface LockedCharge {
-  payment: PaymentRecord;
-  ticket: TicketRecord;
-  /** The ticket that `ticket` replaces if the charge is a fare difference. */
-  oldTicket: TicketRecord | null;
-  now: Date;
-}
-
+/** Once a hold has expired, setup can delete its trip or remove its seats, and the inventory rows remain. */
 async function ownsAllSeats(db: Database, ticket: TicketRecord): Promise<boolean> {
   const { rowCount } = await db
     .selectFrom('seatInventory')
+    .innerJoin('trip', 'trip.id', 'seatInventory.tripId')
+    .innerJoin('coachLayout', 'coachLayout.id', 'trip.layoutId')
     .select((eb) => eb.fn.countAll<number>().as('rowCount'))
     .where('tripId', '=', ticket.tripId)
     .where('ticketId', '=', ticket.id)
+    .where('trip.archivedAt', 'is', null)
+    .where((eb) => eb('seatNumber', '=', eb.fn.any('coachLayout.seatNumbers')))
     .executeTakeFirstOrThrow();
   return rowCount === ticket.seatNumbers.length * ticket.legCount;
 }
@@ -87,7 +83,7 @@ async function recordOverpayment(
 export async function settlePaidCharge(
   context: ActorTransactionContext,
   locked: LockedCharge,
-  { amountCents, reference }: Charge,
+  { amountCents, reference }: Pick<PaymentRecord, 'amountCents' | 'reference'>,
 ): Promise<void> {
   const { db, actor } = context;
   const { ticket, oldTicket, now } = locked;

@@ -28,4 +28,5 @@ export type NotificationEvent =
   | (DepositParameters & { kind: 'deposit_confirmed'; confirmerName: string })
   | (RefundParameters & { kind: 'refund_approval_requested'; requesterName: string })
   | (RefundParameters & { kind: 'refund_approved'; approverName: string })
-  | (RefundParameters & { kind: 'late_payment' });
+  | (RefundParameters & { kind: 'late_payment' })
+  | (RefundParameters & { kind: 'wrong_currency_payment'; currency: string; reference: string });

@@ -35,6 +35,11 @@ test.each([
     buildTicketEvent({ kind: 'late_payment' }),
     'A QR payment of ৳8,100 for ticket K7M3 QX9A',
   ],
+  [
+    'Payment in another currency',
+    buildTicketEvent({ kind: 'wrong_currency_payment', currency: 'INR', reference: 'QR-77' }),
+    'A QR payment of ₹8,100 (reference QR-77) for ticket K7M3 QX9A',
+  ],
 ])('"%s" states its parameters', (title, event, expectedText) => {
   expect(renderInEnglish(event)).toMatchObject({ title, body: expect.stringContaining(expectedText) });
 });

@@ -21,6 +21,7 @@ const TEXT_KEY_BY_KIND = {
   refund_approval_requested: 'refundApprovalRequested',
   refund_approved: 'refundApproved',
   late_payment: 'latePayment',
+  wrong_currency_payment: 'wrongCurrencyPayment',
 } as const;
 
 function renderTripEvent(t: Translator, event: TripEvent, timezone: string): NotificationText {
@@ -35,8 +36,8 @@ function renderTripEvent(t: Translator, event: TripEvent, timezone: string): Not
   };
 }
 
-function renderMoneyEvent(t: Translator, event: MoneyEvent, currency: string): NotificationText {
-  const amount = formatMoney(event.amountCents, currency);
+function renderMoneyEvent(t: Translator, event: MoneyEvent, companyCurrency: string): NotificationText {
+  const amount = formatMoney(event.amountCents, 'currency' in event ? event.currency : companyCurrency);
   const pnr = 'pnr' in event ? formatPnr(event.pnr) : undefined;
   const key = TEXT_KEY_BY_KIND[event.kind];
   return {

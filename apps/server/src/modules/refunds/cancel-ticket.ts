@@ -5,7 +5,8 @@ import { sumAmountCents } from '../payments/refund-rules';
 import { cancelSeats } from '../tickets/cancel-seats';
 import { getTicket } from '../tickets/get-ticket';
 import { insertTicketEvent } from '../tickets/history';
-import { lockTicket, type TicketRecord } from '../tickets/queries';
+import { getTicketRecord, lockTicket, type TicketRecord } from '../tickets/queries';
+import { completeTicketRefund } from './complete-ticket-refund';
 import { assertQuoteUnchanged, planCancellation } from './quote-cancellation';
 import { createDueRefunds } from './refund-plan';
 
@@ -34,8 +35,12 @@ export async function cancelTicket(
   ticketId: string,
   input: CancelInput,
 ): Promise<Ticket> {
-  const ticket = await lockTicket(context, context.actor.company.id, ticketId);
+  const { db, actor, clock } = context;
+  const ticket = await lockTicket(context, actor.company.id, ticketId);
   const refunds = await cancelLockedTicket(context, ticket, input);
   assertQuoteUnchanged('expectedRefundCents', input.expectedRefundCents, sumAmountCents(refunds));
+
+  // At a 100% fee no payout follows, and the refunds of the other seats may all be paid.
+  await completeTicketRefund(context, await getTicketRecord(db, actor.company.id, ticketId), clock.now());
   return getTicket(context, ticketId);
 }

@@ -3,11 +3,10 @@ import type { ActorTransactionContext } from '../../context';
 import { AppError } from '../../errors';
 import { hasPermission } from '../identity/actor';
 import { insertLedgerEntries, type NewLedgerEntry } from '../ledger/entries';
-import { markFarePaymentsRefunded, updatePayment } from '../payments/queries';
+import { updatePayment } from '../payments/queries';
 import {
   convertToRefund,
   getRefundRecord,
-  listFareRefunds,
   type RefundRecord,
   requiresApproval,
   updateRefund,
@@ -15,8 +14,8 @@ import {
 import { listPayoutMethods } from '../payments/refund-rules';
 import { insertTicketEvent } from '../tickets/history';
 import { getTicketRecord, type TicketRecord } from '../tickets/queries';
-import { transitionTicket } from '../tickets/status';
 import { reconcileCommission } from './commission';
+import { completeTicketRefund } from './complete-ticket-refund';
 import { lockDueRefund } from './lock-refund';
 
 function assertPayable(refund: RefundRecord, actor: Actor, method: PaymentMethod): void {
@@ -85,22 +84,6 @@ async function recordPayout(
       feeCents,
     }),
   );
-}
-
-/** A cancelled ticket becomes refunded once it has a cancellation refund and no refund of its fare is due. */
-async function completeTicketRefund(
-  { db, actor }: ActorTransactionContext,
-  ticket: TicketRecord,
-  now: Date,
-): Promise<void> {
-  if (ticket.status !== 'cancelled') return;
-  const refunds = await listFareRefunds(db, [ticket.id]);
-  const hasCancellationRefund = refunds.some((refund) => refund.kind === 'cancellation');
-  if (!hasCancellationRefund || refunds.some((refund) => refund.status === 'due')) return;
-
-  const methods = refunds.map((refund) => refund.method);
-  await markFarePaymentsRefunded(db, [...ticket.replacedTicketIds, ticket.id], methods);
-  await transitionTicket(db, ticket, { status: 'refunded' }, { type: 'refunded', actor, createdAt: now });
 }
 
 /** Pays `refunds`, which are due on one ticket. The caller holds the trip's lock. */

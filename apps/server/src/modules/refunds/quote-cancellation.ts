@@ -1,4 +1,4 @@
-import { type Actor, type CancellationQuote, type CancellationQuoteInput, type FeeBand } from '@bus/contract';
+import type { Actor, CancellationQuote, CancellationQuoteInput, FeeBand } from '@bus/contract';
 import type { ActorContext } from '../../context';
 import type { Database } from '../../db/schema';
 import { AppError } from '../../errors';

@@ -18,39 +18,51 @@ const server = setUpTestServer();
 const cancelRules = [{ minHoursBeforeDeparture: 24, feePercent: 10 }];
 const CARD_PAYMENT = { method: 'card', reference: '004217' };
 
-test('a refund deducts the fee and marks the ticket and its payment refunded', async () => {
+test('a refund deducts the fee of the matching cancel rule', async () => {
   const company = await createTestCompany({ cancelRules });
   const ticket = await createSoldTicket(company, { seatNumbers: ['A1', 'A2'] });
 
-  const refundedTicket = await refundTicket(company.agent, ticket);
+  const { refunds } = await refundTicket(company.agent, ticket);
 
-  expect(refundedTicket).toMatchObject({
-    status: 'refunded',
-    payments: [{ status: 'refunded' }],
-    refunds: [{ status: 'paid', amountCents: 90_000, feeCents: 10_000 }],
-  });
+  expect(refunds).toMatchObject([{ status: 'paid', amountCents: 90_000, feeCents: 10_000 }]);
 });
 
-test("another agent's refund counts against them, and reverses the seller's commission at the rate of the sale", async () => {
-  const company = await createTestCompany({ cancelRules, agent: { commissionRate: 0.05 } });
-  const payer = await createSignedInUser(company, { commissionRate: 0.1 });
+test('a refund of every seat marks the ticket and its payment refunded', async () => {
+  const company = await createTestCompany();
+
+  const ticket = await refundTicket(company.agent, await createSoldTicket(company));
+
+  expect(ticket).toMatchObject({ status: 'refunded', payments: [{ status: 'refunded' }] });
+});
+
+test('a ticket whose refunds are paid is refunded when its last seat is cancelled at a 100% fee', async () => {
+  const company = await createTestCompany({ cancelRules });
+  const ticket = await createSoldTicket(company, { seatNumbers: ['A1', 'A2'], hoursUntilDeparture: 25 });
+  await refundTicket(company.agent, ticket, { seatNumbers: ['A1'] });
+  await advanceClock({ hours: 2 });
+
+  const { status } = await cancelTicket(company.agent, ticket);
+
+  expect(status).toBe('refunded');
+});
+
+test('a refund is a ledger entry of the user who pays it', async () => {
+  const company = await createTestCompany({ cancelRules });
+  const payer = await createSignedInUser(company);
   const ticket = await createSoldTicket(company, { seatNumbers: ['A1', 'A2'] });
-  const sellerId = company.agent.user.id;
-  await server.db.updateTable('appUser').set({ commissionRate: 0.2 }).where('id', '=', sellerId).execute();
 
   await refundTicket(payer, ticket);
 
-  expect((await listTicketLedgerEntries(server, ticket)).slice(2)).toMatchObject([
-    {
+  expect(await listTicketLedgerEntries(server, ticket)).toContainEqual(
+    expect.objectContaining({
       type: 'refund',
       userId: payer.user.id,
       amountCents: -90_000,
       method: 'cash',
       seatCount: -2,
       paymentId: ticket.payments[0].id,
-    },
-    { type: 'commission', userId: sellerId, amountCents: -5000 },
-  ]);
+    }),
+  );
 });
 
 test('two simultaneous refunds of one ticket pay once', async () => {

@@ -70,6 +70,7 @@ export const tickets: typeof en.tickets = {
     charge_failed: 'QR পেমেন্ট হয়নি',
     charge_expired: 'QR কোডের মেয়াদ শেষ',
     overpaid: 'বাড়তি পেমেন্ট এসেছে',
+    wrong_currency_paid: 'অন্য মুদ্রায় পেমেন্ট এসেছে',
     seat_changed: 'সিট বদলানো হয়েছে',
     passenger_corrected: 'যাত্রীর তথ্য ঠিক করা হয়েছে',
     boarded: 'কোচে উঠেছেন',

@@ -68,6 +68,7 @@ export const tickets = {
     charge_failed: 'QR payment failed',
     charge_expired: 'QR code expired',
     overpaid: 'Extra payment received',
+    wrong_currency_paid: 'Paid in another currency',
     seat_changed: 'Seat changed',
     passenger_corrected: 'Passenger details corrected',
     boarded: 'Boarded',

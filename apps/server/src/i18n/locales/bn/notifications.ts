@@ -38,4 +38,8 @@ export const notifications: typeof en.notifications = {
     title: 'দেরিতে আসা পেমেন্ট রিফান্ড দিন',
     body: '{{pnr}} টিকিটের {{amount}} QR পেমেন্ট দেরিতে এসেছে। যাত্রীকে রিফান্ড দিন।',
   },
+  wrongCurrencyPayment: {
+    title: 'অন্য মুদ্রায় পেমেন্ট এসেছে',
+    body: '{{pnr}} টিকিটের {{amount}} QR পেমেন্ট (রেফারেন্স {{reference}}) অন্য মুদ্রায় এসেছে, তাই নেওয়া হয়নি। আপনার পেমেন্ট প্রোভাইডারের মাধ্যমে ফেরত দিন।',
+  },
 };

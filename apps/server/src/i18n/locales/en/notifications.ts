@@ -36,4 +36,8 @@ export const notifications = {
     title: 'Late payment to refund',
     body: 'A QR payment of {{amount}} for ticket {{pnr}} arrived too late. Refund it to the passenger.',
   },
+  wrongCurrencyPayment: {
+    title: 'Payment in another currency',
+    body: 'A QR payment of {{amount}} (reference {{reference}}) for ticket {{pnr}} is in another currency, so it was not accepted. Return it through your payment provider.',
+  },
 };
