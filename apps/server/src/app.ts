@@ -8,6 +8,7 @@ import { registerIdempotencyEndpoints } from './http/idempotency';
 import { registerJsonBodyParser } from './http/json-body';
 import { registerOpenApi, registerServiceEndpoints } from './http/service-endpoints';
 import { registerWebSockets } from './http/web-sockets';
+import { RequestLogController } from './logger';
 import { registerChargeEndpoints } from './modules/charges/endpoints';
 import { registerDepartureEndpoints } from './modules/departures/endpoints';
 import { registerDepositEndpoints } from './modules/deposits/endpoints';
@@ -58,6 +59,7 @@ export function buildApp(dependencies: Dependencies): Api {
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const app = Fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,

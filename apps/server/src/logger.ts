@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
 import { Logger as WorkerLogger } from 'graphile-worker';
 import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
 
@@ -20,6 +20,23 @@ function serializeRequest(request: FastifyRequest): object {
 
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { err: serializeError, req: serializeRequest } }, destination);
+}
+
+/** Logs one line for each request, where Fastify's default logs two. */
+export class RequestLogController extends LogController {
+  override incomingRequest(): void {
+    // requestCompleted logs the request together with its response.
+  }
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (error) reply.log.error({ ...fields, err: error }, 'Response failed');
+    else reply.log.info(fields, 'Request completed');
+  }
 }
 
 export function createWorkerLogger(logger: Logger): WorkerLogger {

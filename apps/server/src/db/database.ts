@@ -17,17 +17,22 @@ const MAX_PREPARED_STATEMENT_COUNT = 1000;
 const MAX_PREPARED_PARAMETER_COUNT = 100;
 const statementNameBySql = new Map<string, string>();
 
-/** Names a statement by its SQL text, so that each connection prepares it once. DDL and bulk inserts stay unnamed. */
-function getStatementName({ sql, parameters }: CompiledQuery): string | undefined {
-  const isPreparable = parameters.length > 0 && parameters.length <= MAX_PREPARED_PARAMETER_COUNT;
-  if (
-    isPreparable &&
-    !statementNameBySql.has(sql) &&
-    statementNameBySql.size < MAX_PREPARED_STATEMENT_COUNT
-  ) {
-    statementNameBySql.set(sql, `statement_${statementNameBySql.size}`);
-  }
-  return statementNameBySql.get(sql);
+/** False for DDL, for bulk inserts, and for text searches, whose best plan depends on the text. */
+function isPreparable({ sql, parameters }: CompiledQuery): boolean {
+  return (
+    parameters.length > 0 && parameters.length <= MAX_PREPARED_PARAMETER_COUNT && !sql.includes(' ilike ')
+  );
+}
+
+/** Names a statement by its SQL text, so that each connection prepares it once. */
+function getStatementName(query: CompiledQuery): string | undefined {
+  const existingName = statementNameBySql.get(query.sql);
+  if (existingName !== undefined) return existingName;
+  if (!isPreparable(query) || statementNameBySql.size >= MAX_PREPARED_STATEMENT_COUNT) return undefined;
+
+  const name = `statement_${statementNameBySql.size}`;
+  statementNameBySql.set(query.sql, name);
+  return name;
 }
 
 class PreparingConnection implements DatabaseConnection {

@@ -2,6 +2,7 @@ import pg from 'pg';
 import { AppError } from '../errors';
 
 const UNIQUE_VIOLATION = '23505';
+const LOCK_NOT_AVAILABLE = '55P03';
 // Connection exceptions, insufficient resources, server shutdown, and the idle-in-transaction timeout.
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57P|25P03)/;
 
@@ -17,6 +18,10 @@ export function rethrowQueryError(error: unknown): never {
     error instanceof pg.DatabaseError && !UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
   if (isStatementError) throw error;
   rethrowConnectError(error);
+}
+
+export function isLockTimeoutError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE;
 }
 
 /** Awaits `write`, and reports a unique violation as DUPLICATE_RECORD on the request's `field`. */

@@ -4,6 +4,9 @@ import type { Logger } from 'pino';
 const CONNECTION_TIMEOUT_MS = 5000;
 // Ends a transaction whose process stopped responding, which would otherwise keep its trip locked.
 const IDLE_IN_TRANSACTION_TIMEOUT_MS = 30_000;
+// JIT compilation takes longer than the reports that trigger it. The default random_page_cost assumes a spinning
+// disk, and makes a lookup of 5 stops scan the whole table.
+export const SESSION_OPTIONS = '-c jit=off -c random_page_cost=1.1';
 
 function createTypeParsers(): pg.CustomTypesConfig {
   const parsers = new pg.TypeOverrides();
@@ -22,6 +25,7 @@ export function createPool(databaseUrl: string, maxConnectionCount: number, logg
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
+    options: SESSION_OPTIONS,
     types: createTypeParsers(),
   });
   // An 'error' event without a listener would end the process when a connection is cut.

@@ -12,6 +12,7 @@ import {
   type Dependencies,
   runTransaction,
 } from '../context';
+import { type ParameterSet, precompileQuery } from '../db/precompile';
 import { AppError } from '../errors';
 import { EVERY_HOUR, type Job } from '../jobs/job';
 import { addMinutes } from '../values/business-time';
@@ -22,9 +23,40 @@ const KEY_RETENTION_MINUTES = 24 * 60;
 
 export const idempotencyHeadersSchema = z.looseObject({ [IDEMPOTENCY_KEY_HEADER]: idempotencyKeySchema });
 
-interface IdempotentRequest extends Pick<FastifyRequest, 'actorContext' | 'method' | 'url' | 'body'> {
+interface IdempotentRequest extends Pick<
+  FastifyRequest,
+  'actorContext' | 'method' | 'url' | 'body' | 'routeOptions'
+> {
   headers: z.infer<typeof idempotencyHeadersSchema>;
 }
+
+/** An endpoint without a body schema ignores its body, which is unvalidated and may be nested too deeply to serialize. */
+function hashRequest({ method, url, body, routeOptions }: IdempotentRequest): string {
+  const validatedBody = routeOptions.schema?.body === undefined ? null : body;
+  return hashText(JSON.stringify([method, url, validatedBody]));
+}
+
+interface KeyReference {
+  userId: string;
+  key: string;
+}
+
+const insertKeyQuery = precompileQuery(
+  (db, record: ParameterSet<KeyReference & { requestHash: string | null; createdAt: Date }>) =>
+    db
+      .insertInto('idempotencyKey')
+      .values(record)
+      .onConflict((conflict) => conflict.doNothing()),
+);
+
+const storeResponseQuery = precompileQuery(
+  (db, { userId, key, responseBody }: ParameterSet<KeyReference & { responseBody: string }>) =>
+    db
+      .updateTable('idempotencyKey')
+      .set({ responseBody })
+      .where('userId', '=', userId)
+      .where('key', '=', key),
+);
 
 /** Returns false if the key exists. While another transaction holds the key, this waits for its outcome. */
 async function insertKey(
@@ -32,12 +64,8 @@ async function insertKey(
   key: string,
   requestHash: string | null,
 ): Promise<boolean> {
-  const result = await db
-    .insertInto('idempotencyKey')
-    .values({ userId: actor.user.id, key, requestHash, createdAt: clock.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return result.numInsertedOrUpdatedRows === 1n;
+  const record = { userId: actor.user.id, key, requestHash, createdAt: clock.now() };
+  return (await insertKeyQuery.executeCountRows(db, record)) === 1;
 }
 
 function getKeyRecord(
@@ -72,19 +100,15 @@ export function runIdempotent<Result>(
   useCase: (context: ActorTransactionContext) => Promise<Result>,
 ): Promise<Result> {
   const key = request.headers[IDEMPOTENCY_KEY_HEADER];
-  const requestHash = hashText(JSON.stringify([request.method, request.url, request.body]));
+  const requestHash = hashRequest(request);
 
   return runTransaction(request.actorContext, async (context) => {
     const isFirstRequest = await insertKey(context, key, requestHash);
     if (!isFirstRequest) return resultSchema.parse(await getStoredResponse(context, key, requestHash));
 
     const result = resultSchema.parse(await useCase(context));
-    await context.db
-      .updateTable('idempotencyKey')
-      .set({ responseBody: JSON.stringify(result) })
-      .where('userId', '=', context.actor.user.id)
-      .where('key', '=', key)
-      .execute();
+    const responseBody = JSON.stringify(result);
+    await storeResponseQuery.execute(context.db, { userId: context.actor.user.id, key, responseBody });
     return result;
   });
 }

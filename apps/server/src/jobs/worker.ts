@@ -7,6 +7,7 @@ import { idempotencyJobs } from '../http/idempotency';
 import { createWorkerLogger } from '../logger';
 import { chargeJobs } from '../modules/charges/jobs';
 import { identityJobs } from '../modules/identity/jobs';
+import { ledgerJobs } from '../modules/ledger/jobs';
 import { notificationJobs } from '../modules/notifications/jobs';
 import { salesJobs } from '../modules/sales/jobs';
 import { enqueueNextRun, type Job, unlockJobs } from './job';
@@ -20,6 +21,7 @@ export const JOBS: Job[] = [
   ...chargeJobs,
   ...idempotencyJobs,
   ...identityJobs,
+  ...ledgerJobs,
   ...notificationJobs,
   ...salesJobs,
 ];

@@ -19,3 +19,12 @@ test("the business date changes at the company's midnight", () => {
     '2027-01-10',
   ]);
 });
+
+test('the offset changes at the second when daylight saving time starts', () => {
+  const instants = ['2027-03-28T00:59:59Z', '2027-03-28T01:00:00Z'];
+
+  expect(instants.map((instant) => formatTimestamp(instant, 'Europe/London'))).toEqual([
+    '2027-03-28T00:59:59+00:00',
+    '2027-03-28T02:00:00+01:00',
+  ]);
+});

@@ -29,4 +29,4 @@ create table trip_stop (
   primary key (trip_id, stop_index),
   unique (trip_id, stop_id)
 );
-create index trip_stop_departure_index on trip_stop (stop_id, expected_at) include (scheduled_date);
+create index trip_stop_departure_index on trip_stop (stop_id, expected_at, scheduled_date);

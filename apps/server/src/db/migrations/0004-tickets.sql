@@ -22,9 +22,12 @@ create table ticket (
   replaced_ticket_ids uuid[] not null default '{}',
   created_at timestamptz not null,
   sold_at timestamptz,
-  unique (company_id, pnr)
-);
-create index ticket_trip_index on ticket (trip_id);
+  -- With company_id first, the planner uses this index for a lookup by id until the table has statistics.
+  unique (pnr, company_id)
+-- Frequent vacuums keep the visibility map current, which index-only scans depend on.
+) with (autovacuum_vacuum_scale_factor = 0.01);
+-- The included columns give a trip's load factor from an index-only scan.
+create index ticket_trip_index on ticket (trip_id) include (status, seat_numbers, leg_count);
 create index ticket_expiry_index on ticket (expires_at) where expires_at is not null;
 create index ticket_seller_index on ticket (agent_id, sold_at) where sold_at is not null;
 create index ticket_counter_index on ticket (company_id, counter_id, id) where status <> 'held';
@@ -62,6 +65,8 @@ create table passenger (
 );
 create index passenger_phone_suffix_index on passenger (company_id, phone_suffix, ticket_id);
 create index passenger_search_index on passenger using gin (name gin_trgm_ops, phone gin_trgm_ops);
+-- A search reads the newest rows for a frequent name and the trigram index for a rare one, so its estimate matters.
+alter table passenger alter column name set statistics 1000;
 
 create table ticket_event (
   id bigint generated always as identity,

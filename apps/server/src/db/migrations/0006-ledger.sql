@@ -23,13 +23,24 @@ create table ledger_entry (
 -- These two keys repeat, so B-tree deduplication keeps them small and cheap to insert into.
 create index ledger_entry_company_date_index on ledger_entry (company_id, business_date);
 create index ledger_entry_user_date_index on ledger_entry (user_id, business_date);
--- A balance sums entries of all dates, which are scattered over the table, so it uses an index-only scan.
-create index ledger_entry_cash_index on ledger_entry (user_id) include (type, amount_cents) where method = 'cash';
+-- One user's entries are scattered over the table, so a balance and a commission report use index-only scans.
+create index ledger_entry_cash_index on ledger_entry (user_id, id) include (type, amount_cents) where method = 'cash';
+create index ledger_entry_user_commission_index on ledger_entry (user_id, business_date) include (company_id, amount_cents)
+  where type = 'commission';
 -- Only commission is looked up by ticket.
 create index ledger_entry_commission_index on ledger_entry (ticket_id) where type = 'commission';
 create index ledger_entry_trip_index on ledger_entry (trip_id);
 -- With the index above, this finds the entries of one coach.
 create index trip_coach_number_index on trip (company_id, coach_number);
+
+-- The sums of the cash entries up to last_entry_id. They are derived, so deleting every row changes no balance.
+create table cash_subtotal (
+  user_id uuid not null,
+  type text not null,
+  amount_cents bigint not null,
+  last_entry_id bigint not null,
+  primary key (user_id, type)
+);
 
 create function reject_ledger_change() returns trigger language plpgsql as $$
 begin

@@ -30,4 +30,11 @@ export interface LedgerEntryTable {
 
 export interface LedgerTables {
   ledgerEntry: LedgerEntryTable;
+  cashSubtotal: {
+    userId: string;
+    type: LedgerEntryType;
+    amountCents: number;
+    /** The subtotal covers every cash entry whose id is at most this. */
+    lastEntryId: number;
+  };
 }

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { type Actor, MINUTE_MS, SESSION_IDLE_TIMEOUT_MS } from '@bus/contract';
 import type { Dependencies } from '../../context';
+import { type ParameterSet, precompileQuery } from '../../db/precompile';
 import type { Database } from '../../db/schema';
 import { AppError } from '../../errors';
 import { hashText } from '../../values/hash';
@@ -20,18 +21,25 @@ export async function createSession({ db, clock }: Dependencies, userId: string)
   return token;
 }
 
+const sessionActorQuery = precompileQuery(
+  (db, { tokenHash, idleSince }: ParameterSet<{ tokenHash: string; idleSince: Date }>) =>
+    selectActors(db)
+      .innerJoin('session', 'session.userId', 'appUser.id')
+      .select('session.lastUsedAt')
+      .where('session.tokenHash', '=', tokenHash)
+      .where('session.lastUsedAt', '>', idleSince)
+      .where('appUser.isActive', '=', true),
+);
+
 /** Reads the user and role on every call, so that a change to either applies to the next request. */
 export async function authenticateToken({ db, clock }: Dependencies, token: string): Promise<Actor> {
   const now = clock.now();
   const tokenHash = hashText(token);
-  const { lastUsedAt, ...actorRow } = await selectActors(db)
-    .innerJoin('session', 'session.userId', 'appUser.id')
-    .select('session.lastUsedAt')
-    .where('session.tokenHash', '=', tokenHash)
-    .where('session.lastUsedAt', '>', new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS))
-    .where('appUser.isActive', '=', true)
-    .executeTakeFirstOrThrow(() => new AppError('UNAUTHENTICATED', 'The token is unknown or expired'));
+  const idleSince = new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS);
+  const row = await sessionActorQuery.executeTakeFirst(db, { tokenHash, idleSince });
+  if (row === undefined) throw new AppError('UNAUTHENTICATED', 'The token is unknown or expired');
 
+  const { lastUsedAt, ...actorRow } = row;
   if (now.getTime() - lastUsedAt.getTime() >= LAST_USED_RESOLUTION_MS) {
     await db.updateTable('session').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash).execute();
   }

@@ -53,15 +53,22 @@ export const PAYMENT_CHANNEL = sql<PaymentChannel | null>`
   case when ledger_entry.is_gateway_charge then 'gateway' else ledger_entry.method end`;
 
 /**
- * Sums the cash entries of the outer query's `app_user` row. It reads only `ledger_entry_cash_index`, whose
- * predicate a prepared statement can match only with a literal.
+ * Sums the cash entries of the outer query's `app_user` row: its subtotals, and the entries after them.
+ * A prepared statement can match the predicate of `ledger_entry_cash_index` only with a literal.
  */
 export function selectBalance(db: Database) {
-  return db
+  const userId = sql.ref<string>('appUser.id');
+  const subtotals = db.selectFrom('cashSubtotal').where('cashSubtotal.userId', '=', userId);
+  const lastSummedEntryId = subtotals.select(sql<number>`coalesce(max(last_entry_id), 0)`.as('id'));
+  const laterEntries = db
     .selectFrom('ledgerEntry')
-    .select(sql<number>`coalesce(sum(ledger_entry.amount_cents), 0)`.as('balanceCents'))
-    .where('ledgerEntry.userId', '=', sql.ref<string>('appUser.id'))
-    .where('ledgerEntry.method', '=', sql.lit('cash'));
+    .select(['type', 'amountCents'])
+    .where('ledgerEntry.userId', '=', userId)
+    .where('ledgerEntry.method', '=', sql.lit('cash'))
+    .where('ledgerEntry.id', '>', lastSummedEntryId);
+  return db
+    .selectFrom(subtotals.select(['type', 'amountCents']).unionAll(laterEntries).as('ledgerEntry'))
+    .select(sql<number>`coalesce(sum(ledger_entry.amount_cents), 0)`.as('balanceCents'));
 }
 
 export function sumFigures(rows: ReportFigures[]): ReportFigures {

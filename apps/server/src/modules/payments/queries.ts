@@ -1,6 +1,7 @@
 import type { Payment, PaymentMethod } from '@bus/contract';
 import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 import { createId } from '../../db/ids';
+import { type ParameterSet, precompileQuery } from '../../db/precompile';
 import type { Database } from '../../db/schema';
 import type { PaymentTable } from '../../db/tables/payments';
 import { AppError, createNotFoundError } from '../../errors';
@@ -18,16 +19,21 @@ function createReferenceUsedError(): AppError {
   });
 }
 
-export function insertPayment(
+const insertPaymentQuery = precompileQuery((db, payment: ParameterSet<Insertable<PaymentTable>>) =>
+  db
+    .insertInto('payment')
+    .values(payment)
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll(),
+);
+
+export async function insertPayment(
   db: Database,
   payment: Omit<Insertable<PaymentTable>, 'id'>,
 ): Promise<PaymentRecord> {
-  return db
-    .insertInto('payment')
-    .values({ ...payment, id: createId() })
-    .onConflict((conflict) => conflict.doNothing())
-    .returningAll()
-    .executeTakeFirstOrThrow(createReferenceUsedError);
+  const record = await insertPaymentQuery.executeTakeFirst(db, { ...payment, id: createId() });
+  if (record === undefined) throw createReferenceUsedError();
+  return record;
 }
 
 export function getPaymentRecord(db: Database, companyId: string, paymentId: string): Promise<PaymentRecord> {

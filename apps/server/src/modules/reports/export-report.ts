@@ -39,7 +39,7 @@ async function buildDailySheets(
   ];
 }
 
-export async function exportReport(
+async function buildExport(
   context: ActorContext,
   { kind, ...filter }: ReportExportQuery,
   language: Language,
@@ -64,4 +64,17 @@ export async function exportReport(
     mimeType: XLSX_MIME_TYPE,
     base64: file.toString('base64'),
   };
+}
+
+let lastExport: Promise<unknown> = Promise.resolve();
+
+/** Builds one file at a time in each process, so that concurrent exports cannot exhaust the heap. */
+export function exportReport(
+  context: ActorContext,
+  query: ReportExportQuery,
+  language: Language,
+): Promise<ReportExport> {
+  const reportExport = lastExport.then(() => buildExport(context, query, language));
+  lastExport = reportExport.catch(() => undefined);
+  return reportExport;
 }

@@ -6,9 +6,9 @@ import {
   type DateRange,
   getMonthStart,
 } from '@bus/contract';
+import { sql } from 'kysely';
 import type { ActorContext } from '../../context';
 import { getBusinessDate } from '../../values/business-time';
-import { SALES_AGGREGATES } from '../ledger/aggregates';
 import { resolveReportScope, selectReportEntries } from './report-scope';
 
 const ROW_COUNT_BY_PERIOD = { day: 7, week: 5, month: 6 };
@@ -42,7 +42,9 @@ export async function getCommissionReport(
   const ranges = listRecentRanges(period, today);
 
   const days = await selectReportEntries(db, scope, { fromDate: ranges[0]?.fromDate, toDate: today })
-    .select(['businessDate', ...SALES_AGGREGATES])
+    .select((eb) => ['businessDate', eb.fn.sum<number>('amountCents').as('commissionCents')])
+    // A literal, so that a prepared statement can use the partial index ledger_entry_user_commission_index.
+    .where('type', '=', sql.lit('commission'))
     .groupBy('businessDate')
     .execute();
 

@@ -2,6 +2,7 @@ import type { Ticket } from '@bus/contract';
 import { type InferResult, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { ActorContext } from '../../context';
+import { type Parameter, type ParameterSet, precompileQuery } from '../../db/precompile';
 import type { Database } from '../../db/schema';
 import { createNotFoundError } from '../../errors';
 import { formatTimestamp } from '../../values/business-time';
@@ -13,7 +14,7 @@ import { findRescheduleRestriction, isDisrupted, isIssued, listCancellableSeatNu
 import { selectTicketRecords } from './queries';
 import { getEffectiveStatus, getTicketTripStatus } from './status';
 
-function selectTicketDetails(db: Database, companyId: string) {
+function selectTicketDetails(db: Database, companyId: Parameter<string>) {
   return selectTicketRecords(db, companyId)
     .innerJoin('stop as boardingStop', 'boardingStop.id', 'ticket.boardingStopId')
     .innerJoin('stop as droppingStop', 'droppingStop.id', 'ticket.droppingStopId')
@@ -94,10 +95,15 @@ function convertToTicket(context: ActorContext, row: TicketDetailRow): Ticket {
   };
 }
 
+const ticketDetailQuery = precompileQuery(
+  (db, { companyId, ticketId }: ParameterSet<{ companyId: string; ticketId: string }>) =>
+    selectTicketDetails(db, companyId).where('ticket.id', '=', ticketId),
+);
+
 export async function getTicket(context: ActorContext, ticketId: string): Promise<Ticket> {
-  const row = await selectTicketDetails(context.db, context.actor.company.id)
-    .where('ticket.id', '=', ticketId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Ticket', ticketId));
+  const companyId = context.actor.company.id;
+  const row = await ticketDetailQuery.executeTakeFirst(context.db, { companyId, ticketId });
+  if (row === undefined) throw createNotFoundError('Ticket', ticketId);
   return convertToTicket(context, row);
 }
 

@@ -1,5 +1,8 @@
 import type { Actor, TicketEvent, TicketEventType } from '@bus/contract';
+import type { Insertable } from 'kysely';
+import { type ParameterSet, precompileQuery } from '../../db/precompile';
 import type { Database } from '../../db/schema';
+import type { TicketTables } from '../../db/tables/tickets';
 
 export interface NewTicketEvent {
   type: TicketEventType;
@@ -9,13 +12,19 @@ export interface NewTicketEvent {
   details?: TicketEvent['details'];
 }
 
+const insertEventQuery = precompileQuery((db, event: ParameterSet<Insertable<TicketTables['ticketEvent']>>) =>
+  db.insertInto('ticketEvent').values(event),
+);
+
 export async function insertTicketEvent(
   db: Database,
   ticketId: string,
   { actor, ...event }: NewTicketEvent,
 ): Promise<void> {
-  await db
-    .insertInto('ticketEvent')
-    .values({ ...event, ticketId, userId: actor?.user.id ?? null, counterId: actor?.counter?.id ?? null })
-    .execute();
+  await insertEventQuery.execute(db, {
+    ...event,
+    ticketId,
+    userId: actor?.user.id ?? null,
+    counterId: actor?.counter?.id ?? null,
+  });
 }

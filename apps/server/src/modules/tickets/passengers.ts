@@ -1,5 +1,6 @@
 import { getPhoneSuffix, type PassengerInput, type PassengerLookup } from '@bus/contract';
-import { sql, type Updateable } from 'kysely';
+import { type Insertable, sql, type Updateable } from 'kysely';
+import { type ParameterSet, precompileQuery } from '../../db/precompile';
 import type { Database } from '../../db/schema';
 import type { TicketTables } from '../../db/tables/tickets';
 import { createValidationError } from '../../errors';
@@ -46,6 +47,11 @@ export async function renamePassengerSeats(
   `.execute(db);
 }
 
+const insertPassengersQuery = precompileQuery(
+  (db, ...rows: ParameterSet<Insertable<TicketTables['passenger']>>[]) =>
+    db.insertInto('passenger').values(rows),
+);
+
 /** Stores one passenger for each of the ticket's seats, over any that are already stored. */
 export async function savePassengers(
   db: Database,
@@ -76,7 +82,7 @@ export async function savePassengers(
     companyId: ticket.companyId,
     passengerIndex,
   }));
-  await db.insertInto('passenger').values(rows).execute();
+  await insertPassengersQuery.execute(db, ...rows);
 }
 
 /** Finds the first passenger with `phone` on the company's latest ticket that has one. */

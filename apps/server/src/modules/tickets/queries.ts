@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { PNR_ALPHABET, PNR_LENGTH } from '@bus/contract';
 import { type InferResult, type Insertable, sql, type Updateable } from 'kysely';
 import type { TransactionContext } from '../../context';
+import { type Parameter, type ParameterSet, precompileQuery } from '../../db/precompile';
 import type { Database } from '../../db/schema';
 import type { TicketTable } from '../../db/tables/tickets';
 import { createNotFoundError } from '../../errors';
@@ -17,7 +18,7 @@ const DERIVED_COLUMNS = [
 ] as const;
 
 /** Selects tickets with the departure state of their boarding stop, which decides every deadline. */
-export function selectTicketRecords(db: Database, companyId: string) {
+export function selectTicketRecords(db: Database, companyId: Parameter<string>) {
   return db
     .selectFrom('ticket')
     .innerJoin('trip', 'trip.id', 'ticket.tripId')
@@ -48,10 +49,19 @@ export function selectTicketRecords(db: Database, companyId: string) {
 
 export type TicketRecord = InferResult<ReturnType<typeof selectTicketRecords>>[number];
 
-export function getTicketRecord(db: Database, companyId: string, ticketId: string): Promise<TicketRecord> {
-  return selectTicketRecords(db, companyId)
-    .where('ticket.id', '=', ticketId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Ticket', ticketId));
+const ticketRecordQuery = precompileQuery(
+  (db, { companyId, ticketId }: ParameterSet<{ companyId: string; ticketId: string }>) =>
+    selectTicketRecords(db, companyId).where('ticket.id', '=', ticketId),
+);
+
+export async function getTicketRecord(
+  db: Database,
+  companyId: string,
+  ticketId: string,
+): Promise<TicketRecord> {
+  const ticket = await ticketRecordQuery.executeTakeFirst(db, { companyId, ticketId });
+  if (ticket === undefined) throw createNotFoundError('Ticket', ticketId);
+  return ticket;
 }
 
 /** Locks the ticket's trip, then reads the ticket. Read the clock after this call. */
@@ -70,17 +80,20 @@ function generatePnr(): string {
   );
 }
 
+const insertTicketQuery = precompileQuery((db, ticket: ParameterSet<Insertable<TicketTable>>) =>
+  db
+    .insertInto('ticket')
+    .values(ticket)
+    .onConflict((conflict) => conflict.columns(['companyId', 'pnr']).doNothing()),
+);
+
 /** Inserts the ticket under a random PNR, and draws again if the company already has that PNR. */
 export async function insertTicket(
   db: Database,
   ticket: Omit<Insertable<TicketTable>, 'pnr'>,
 ): Promise<void> {
-  const result = await db
-    .insertInto('ticket')
-    .values({ ...ticket, pnr: generatePnr() })
-    .onConflict((conflict) => conflict.columns(['companyId', 'pnr']).doNothing())
-    .executeTakeFirstOrThrow();
-  if (result.numInsertedOrUpdatedRows === 0n) await insertTicket(db, ticket);
+  const rowCount = await insertTicketQuery.executeCountRows(db, { ...ticket, pnr: generatePnr() });
+  if (rowCount === 0) await insertTicket(db, ticket);
 }
 
 /** Changes any column but `status`, which only `transitionTicket` changes. */

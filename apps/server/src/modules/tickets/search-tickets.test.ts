@@ -26,6 +26,7 @@ test.each([
   ['part of a Bengali name', { name: 'রহিমা বেগম' }, 'বেগম'],
   ['a name that consists of PNR characters', { name: 'Farzanah' }, 'farzanah'],
   ['part of a phone in Bengali digits', { phone: '01811222333' }, '২২২-৩৩'],
+  ['a phone without its last digit', { phone: '01811222333' }, '0181122233'],
   ['a phone with its country code', { phone: '01811222333' }, '+880 1811 222333'],
 ])('search finds a ticket by %s', async (_description, passenger, query) => {
   const company = await createTestCompany();

@@ -1,5 +1,6 @@
 import type { TicketStatus, TripStatus } from '@bus/contract';
 import type { Updateable } from 'kysely';
+import { type ParameterSet, precompileQuery } from '../../db/precompile';
 import type { Database } from '../../db/schema';
 import type { TicketTable } from '../../db/tables/tickets';
 import { AppError } from '../../errors';
@@ -30,6 +31,11 @@ export function getTicketTripStatus(ticket: TicketRecord, now: Date): TripStatus
   return getTripStatus(ticket.tripCancelledAt, ticket, now);
 }
 
+const transitionQuery = precompileQuery(
+  (db, { id, ...changes }: ParameterSet<Updateable<TicketTable> & { id: string }>) =>
+    db.updateTable('ticket').set(changes).where('id', '=', id),
+);
+
 /** The only function that changes a ticket's status. It records `event` in the ticket's history. */
 export async function transitionTicket(
   db: Database,
@@ -43,10 +49,6 @@ export async function transitionTicket(
       `Ticket (${ticket.id}) cannot change from ${ticket.status} to ${changes.status}`,
     );
   }
-  await db
-    .updateTable('ticket')
-    .set({ expiresAt: null, ...changes })
-    .where('id', '=', ticket.id)
-    .execute();
+  await transitionQuery.execute(db, { expiresAt: null, ...changes, id: ticket.id });
   await insertTicketEvent(db, ticket.id, event);
 }

@@ -1,13 +1,15 @@
 import { listSeatNumbers, type Seat, type SeatMap, type SeatMapQuery, type SeatStatus } from '@bus/contract';
 import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { ActorContext } from '../../context';
+import { type ParameterSet, precompileQuery } from '../../db/precompile';
 import type { Database } from '../../db/schema';
-import { selectCoachLayouts } from '../catalog/coach-layouts';
-import { getSegmentRange, type StopRange } from '../catalog/stop-range';
+import { createNotFoundError } from '../../errors';
+import { getSegmentRange } from '../catalog/stop-range';
 import { convertToTrip } from './get-trip';
-import { getTripRecord, type TripStopRecord } from './queries';
+import { getTripRecord } from './queries';
 import { isLegOccupied } from './seat-inventory';
-import { findFareCents } from './segments';
+import { selectSegmentFare } from './segments';
 
 // When the legs of a seat differ, the seat shows the status that comes first here.
 const STATUS_PRECEDENCE: SeatStatus[] = ['blocked', 'sold', 'booked', 'held', 'free'];
@@ -16,12 +18,19 @@ interface SeatRow extends Omit<Seat, 'isOwnHold'> {
   agentId: string | null;
 }
 
-function listSeatRows(
+interface SeatMapFilter extends SeatMapQuery {
+  companyId: string;
+  tripId: string;
+  layoutId: string;
+  fromStopIndex: number;
+  toStopIndex: number;
+  now: Date;
+}
+
+function selectSeatRows(
   db: Database,
-  tripId: string,
-  segment: StopRange<TripStopRecord>,
-  now: Date,
-): Promise<SeatRow[]> {
+  { tripId, fromStopIndex, toStopIndex, now }: ParameterSet<SeatMapFilter>,
+) {
   const status = sql<SeatStatus>`case when ${isLegOccupied(now)} then seat_inventory.status else 'free' end`;
   return db
     .selectFrom('seatInventory')
@@ -38,14 +47,26 @@ function listSeatRows(
       'agentId',
     ])
     .where('seatInventory.tripId', '=', tripId)
-    .where('legIndex', '>=', segment.first.stopIndex)
-    .where('legIndex', '<', segment.last.stopIndex)
+    .where('legIndex', '>=', fromStopIndex)
+    .where('legIndex', '<', toStopIndex)
     .orderBy('seatNumber')
     .orderBy(sql`array_position(${STATUS_PRECEDENCE}::text[], ${status})`)
     .orderBy('wasCancelled', 'desc')
-    .orderBy('legIndex')
-    .execute();
+    .orderBy('legIndex');
 }
+
+// One statement, because every open seat map of a trip repeats it after each change.
+const seatMapQuery = precompileQuery((db, filter: ParameterSet<SeatMapFilter>) =>
+  db
+    .selectFrom('coachLayout')
+    .select(['id', 'name', 'rowCount', 'columnCount', 'cells'])
+    .select([
+      selectSegmentFare(db, filter).as('fareCents'),
+      jsonArrayFrom(selectSeatRows(db, filter)).as('seatRows'),
+    ])
+    .where('companyId', '=', filter.companyId)
+    .where('id', '=', filter.layoutId),
+);
 
 function convertToSeat(seatNumber: string, row: SeatRow | undefined, userId: string): Seat {
   if (row === undefined) {
@@ -70,19 +91,25 @@ export async function getSeatMap(
   const now = clock.now();
   // The version is read before the seats, so it is never newer than the seats that the client sees.
   const trip = await getTripRecord(db, actor.company.id, tripId);
-  const segment = getSegmentRange(trip.stops, query);
-  const [layout, fareCents, seatRows] = await Promise.all([
-    selectCoachLayouts(db, actor.company.id).where('id', '=', trip.layoutId).executeTakeFirstOrThrow(),
-    findFareCents(db, tripId, query),
-    listSeatRows(db, tripId, segment, now),
-  ]);
+  const { first, last } = getSegmentRange(trip.stops, query);
+  const row = await seatMapQuery.executeTakeFirst(db, {
+    ...query,
+    companyId: actor.company.id,
+    tripId,
+    layoutId: trip.layoutId,
+    fromStopIndex: first.stopIndex,
+    toStopIndex: last.stopIndex,
+    now,
+  });
+  if (row === undefined) throw createNotFoundError('Coach layout', trip.layoutId);
 
-  const rowBySeatNumber = new Map(seatRows.map((row) => [row.seatNumber, row]));
+  const { fareCents, seatRows, ...layout } = row;
+  const rowBySeatNumber = new Map(seatRows.map((seatRow) => [seatRow.seatNumber, seatRow]));
   return {
     seatMapVersion: trip.seatMapVersion,
     fareCents,
     trip: convertToTrip(trip, actor.company.timezone, now),
-    layout,
+    layout: { ...layout, seatCount: trip.seatNumbers.length },
     seats: listSeatNumbers(layout.cells).map((seatNumber) =>
       convertToSeat(seatNumber, rowBySeatNumber.get(seatNumber), actor.user.id),
     ),

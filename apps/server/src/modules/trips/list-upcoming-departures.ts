@@ -1,5 +1,7 @@
 import { addDays, type TripOffer } from '@bus/contract';
+import { sql } from 'kysely';
 import type { ActorContext } from '../../context';
+import { type ParameterSet, precompileQuery } from '../../db/precompile';
 import { getBusinessDate } from '../../values/business-time';
 import { selectSegments } from './segments';
 import { convertToTripOffer, selectOpenOrigins, selectTripOffers } from './trip-offers';
@@ -40,21 +42,23 @@ function listNextOrigins({ db, actor }: ActorContext, now: Date): Promise<Origin
     .execute();
 }
 
+const farthestOfferQuery = precompileQuery(
+  (db, { companyId, tripId, stopIndex, now }: ParameterSet<Origin & { companyId: string; now: Date }>) =>
+    selectTripOffers(db, companyId, now)
+      .where('origin.tripId', '=', tripId)
+      .where('origin.stopIndex', '=', stopIndex)
+      .where('destinationStop.isDroppingPoint', '=', true)
+      .orderBy('destination.stopIndex', 'desc')
+      .limit(sql.lit(1)),
+);
+
 /** Offers each upcoming trip to its farthest dropping point that has a fare. */
 export async function listUpcomingDepartures(context: ActorContext): Promise<TripOffer[]> {
   const { db, actor, clock } = context;
   const now = clock.now();
   const origins = await listNextOrigins(context, now);
   const rowsByOrigin = await Promise.all(
-    origins.map((origin) =>
-      selectTripOffers(db, actor.company.id, now)
-        .where('origin.tripId', '=', origin.tripId)
-        .where('origin.stopIndex', '=', origin.stopIndex)
-        .where('destinationStop.isDroppingPoint', '=', true)
-        .orderBy('destination.stopIndex', 'desc')
-        .limit(1)
-        .execute(),
-    ),
+    origins.map((origin) => farthestOfferQuery.execute(db, { ...origin, companyId: actor.company.id, now })),
   );
   return rowsByOrigin.flat().map((row) => convertToTripOffer(row, actor.company.timezone));
 }

@@ -1,5 +1,7 @@
-import type { Expression } from 'kysely';
+import type { Compilable } from 'kysely';
 import type { TransactionContext } from '../../context';
+import { type Parameter, type ParameterSet, precompileQuery } from '../../db/precompile';
+import type { Database } from '../../db/schema';
 import { createNotFoundError } from '../../errors';
 
 export interface TripLock {
@@ -7,21 +9,34 @@ export interface TripLock {
   seatMapVersion: number;
 }
 
-/** Also reports the new version to open seat maps, if the transaction commits. */
-async function incrementSeatMapVersion(
-  { db, runAfterCommit, tripChangeBus }: TransactionContext,
-  companyId: string,
-  tripId: string | Expression<string>,
-): Promise<TripLock | undefined> {
-  const lock = await db
+function buildLockQuery(
+  db: Database,
+  companyId: Parameter<string>,
+  tripId: Parameter<string>,
+): Compilable<TripLock> {
+  return db
     .updateTable('trip')
     .set((eb) => ({ seatMapVersion: eb('seatMapVersion', '+', 1) }))
     .where('companyId', '=', companyId)
     .where('id', '=', tripId)
-    .returning(['id as tripId', 'seatMapVersion'])
-    .executeTakeFirst();
-  if (lock !== undefined) runAfterCommit(() => tripChangeBus.publishChange(lock));
-  return lock;
+    .returning(['id as tripId', 'seatMapVersion']);
+}
+
+const tripLockQuery = precompileQuery(
+  (db, { companyId, tripId }: ParameterSet<{ companyId: string; tripId: string }>) =>
+    buildLockQuery(db, companyId, tripId),
+);
+
+const ticketTripLockQuery = precompileQuery(
+  (db, { companyId, ticketId }: ParameterSet<{ companyId: string; ticketId: string }>) => {
+    const tripId = db.selectFrom('ticket').select('tripId').where('id', '=', ticketId).$asScalar();
+    return buildLockQuery(db, companyId, tripId);
+  },
+);
+
+/** Reports the lock's `seatMapVersion` to open seat maps, if the transaction commits. */
+function publishAfterCommit({ runAfterCommit, tripChangeBus }: TransactionContext, lock: TripLock): void {
+  runAfterCommit(() => tripChangeBus.publishChange(lock));
 }
 
 /**
@@ -33,8 +48,9 @@ export async function lockTrip(
   companyId: string,
   tripId: string,
 ): Promise<TripLock> {
-  const lock = await incrementSeatMapVersion(context, companyId, tripId);
+  const lock = await tripLockQuery.executeTakeFirst(context.db, { companyId, tripId });
   if (lock === undefined) throw createNotFoundError('Trip', tripId);
+  publishAfterCommit(context, lock);
   return lock;
 }
 
@@ -44,8 +60,8 @@ export async function lockTripOfTicket(
   companyId: string,
   ticketId: string,
 ): Promise<TripLock> {
-  const tripId = context.db.selectFrom('ticket').select('tripId').where('id', '=', ticketId).$asScalar();
-  const lock = await incrementSeatMapVersion(context, companyId, tripId);
+  const lock = await ticketTripLockQuery.executeTakeFirst(context.db, { companyId, ticketId });
   if (lock === undefined) throw createNotFoundError('Ticket', ticketId);
+  publishAfterCommit(context, lock);
   return lock;
 }

@@ -1,10 +1,11 @@
 import type { SeatStatus } from '@bus/contract';
 import { type Expression, sql, type SqlBool } from 'kysely';
+import { type Parameter, type ParameterSet, precompileQuery } from '../../db/precompile';
 import type { Database } from '../../db/schema';
 import { AppError } from '../../errors';
 
 /** True for a row that is not free. An expired hold or booking is free before any job records the expiry. */
-export function isLegOccupied(now: Date): Expression<SqlBool> {
+export function isLegOccupied(now: Parameter<Date>): Expression<SqlBool> {
   return sql<SqlBool>`(seat_inventory.status <> 'free'
     and (seat_inventory.expires_at is null or seat_inventory.expires_at > ${now}))`;
 }
@@ -24,9 +25,8 @@ interface SeatClaim {
   newVersion: number;
 }
 
-/** Claims every leg of every seat, or throws SEAT_TAKEN, which rolls the transaction back. */
-export async function claimSeats(db: Database, claim: SeatClaim, now: Date): Promise<void> {
-  const claimedLegs = await db
+const claimQuery = precompileQuery((db, { now, ...claim }: ParameterSet<SeatClaim & { now: Date }>) =>
+  db
     .insertInto('seatInventory')
     .columns([
       'tripId',
@@ -42,7 +42,7 @@ export async function claimSeats(db: Database, claim: SeatClaim, now: Date): Pro
       sql`select ${claim.tripId}, seat_number, leg_index, ${claim.status}, ${claim.ticketId},
             ${claim.expiresAt}, ${claim.blockReason ?? null}, ${claim.newVersion}
           from unnest(${claim.seatNumbers}::text[]) as seat_number,
-            generate_series(${claim.fromStopIndex}::integer, ${claim.toStopIndex - 1}::integer) as leg_index`,
+            generate_series(${claim.fromStopIndex}::integer, ${claim.toStopIndex}::integer - 1) as leg_index`,
     )
     .onConflict((conflict) =>
       conflict
@@ -58,9 +58,12 @@ export async function claimSeats(db: Database, claim: SeatClaim, now: Date): Pro
         .where((eb) => eb.not(isLegOccupied(now)))
         .where('seatInventory.version', '<=', claim.expectedVersion),
     )
-    .returning('seatNumber')
-    .execute();
+    .returning('seatNumber'),
+);
 
+/** Claims every leg of every seat, or throws SEAT_TAKEN, which rolls the transaction back. */
+export async function claimSeats(db: Database, claim: SeatClaim, now: Date): Promise<void> {
+  const claimedLegs = await claimQuery.execute(db, { ...claim, now });
   const legCount = claim.toStopIndex - claim.fromStopIndex;
   const takenSeatNumbers = claim.seatNumbers.filter(
     (seatNumber) => claimedLegs.filter((leg) => leg.seatNumber === seatNumber).length < legCount,
@@ -79,6 +82,20 @@ interface SeatOwner {
   legCount: number;
 }
 
+interface SeatChanges {
+  status: 'held' | 'booked' | 'sold';
+  expiresAt: Date | null;
+}
+
+const updateSeatsQuery = precompileQuery(
+  (db, { tripId, ticketId, ...changes }: ParameterSet<SeatChanges & { tripId: string; ticketId: string }>) =>
+    db
+      .updateTable('seatInventory')
+      .set(changes)
+      .where('tripId', '=', tripId)
+      .where('ticketId', '=', ticketId),
+);
+
 /**
  * Updates the rows that `ticket` owns, or throws HOLD_EXPIRED if it lost any.
  * The row count decides, not the clock: a process whose clock is ahead may have given a seat to another ticket.
@@ -86,20 +103,18 @@ interface SeatOwner {
 export async function updateTicketSeats(
   db: Database,
   ticket: SeatOwner,
-  changes: { status: 'held' | 'booked' | 'sold'; expiresAt: Date | null },
+  changes: SeatChanges,
 ): Promise<void> {
-  const { numUpdatedRows } = await db
-    .updateTable('seatInventory')
-    .set(changes)
-    .where('tripId', '=', ticket.tripId)
-    .where('ticketId', '=', ticket.id)
-    .executeTakeFirstOrThrow();
-
+  const rowCount = await updateSeatsQuery.executeCountRows(db, {
+    tripId: ticket.tripId,
+    ticketId: ticket.id,
+    ...changes,
+  });
   const expectedRowCount = ticket.seatNumbers.length * ticket.legCount;
-  if (Number(numUpdatedRows) !== expectedRowCount) {
+  if (rowCount !== expectedRowCount) {
     throw new AppError(
       'HOLD_EXPIRED',
-      `Ticket (${ticket.id}) owns ${numUpdatedRows} of ${expectedRowCount} seat legs`,
+      `Ticket (${ticket.id}) owns ${rowCount} of ${expectedRowCount} seat legs`,
     );
   }
 }

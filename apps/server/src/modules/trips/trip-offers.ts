@@ -1,13 +1,15 @@
 import type { TripOffer } from '@bus/contract';
 import { type InferResult, sql } from 'kysely';
+import type { Parameter } from '../../db/precompile';
 import type { Database } from '../../db/schema';
-import { addMinutes, formatTimestamp } from '../../values/business-time';
+import { formatTimestamp } from '../../values/business-time';
 import { calculateDelayMinutes, MAX_BOARDING_OVERRUN_MINUTES } from './departure-rules';
 import { isLegOccupied } from './seat-inventory';
-import { selectSegments } from './segments';
+import { CHEAPEST_COVERING_SEGMENT } from './segments';
 
 /** Selects the trip stops, as `origin`, that are still on sale. The time condition is `hasDeparted`, negated. */
-export function selectOpenOrigins(db: Database, companyId: string, now: Date) {
+export function selectOpenOrigins(db: Database, companyId: Parameter<string>, now: Parameter<Date>) {
+  const maxOverrun = sql`make_interval(mins => ${sql.lit(MAX_BOARDING_OVERRUN_MINUTES)})`;
   return db
     .selectFrom('tripStop as origin')
     .innerJoin('trip', 'trip.id', 'origin.tripId')
@@ -15,14 +17,14 @@ export function selectOpenOrigins(db: Database, companyId: string, now: Date) {
     .where('trip.cancelledAt', 'is', null)
     .where('trip.archivedAt', 'is', null)
     .where('origin.departedAt', 'is', null)
-    .where('origin.expectedAt', '>=', addMinutes(now, -MAX_BOARDING_OVERRUN_MINUTES))
+    .where('origin.expectedAt', '>=', sql<Date>`${now}::timestamptz - ${maxOverrun}`)
     .where((eb) =>
       eb.or([eb('origin.expectedAt', '>=', now), eb('origin.boardingStartedAt', 'is not', null)]),
     );
 }
 
 /** Selects each pair of an open `origin` and a later `destination`, with the cheapest segment that covers it. */
-export function selectTripOffers(db: Database, companyId: string, now: Date) {
+export function selectTripOffers(db: Database, companyId: Parameter<string>, now: Parameter<Date>) {
   return selectOpenOrigins(db, companyId, now)
     .innerJoin('tripStop as destination', (join) =>
       join
@@ -32,20 +34,7 @@ export function selectTripOffers(db: Database, companyId: string, now: Date) {
     .innerJoin('stop as originStop', 'originStop.id', 'origin.stopId')
     .innerJoin('stop as destinationStop', 'destinationStop.id', 'destination.stopId')
     .innerJoin('coachLayout', 'coachLayout.id', 'trip.layoutId')
-    .innerJoinLateral(
-      (eb) =>
-        eb
-          .selectFrom(selectSegments(db).as('candidate'))
-          .selectAll('candidate')
-          .whereRef('candidate.tripId', '=', 'trip.id')
-          .whereRef('candidate.fromStopIndex', '<=', 'origin.stopIndex')
-          .whereRef('candidate.toStopIndex', '>=', 'destination.stopIndex')
-          .orderBy('candidate.fareCents')
-          .orderBy(sql`candidate.to_stop_index - candidate.from_stop_index`)
-          .limit(1)
-          .as('segment'),
-      (join) => join.onTrue(),
-    )
+    .crossJoinLateral(CHEAPEST_COVERING_SEGMENT.as('segment'))
     .select(['trip.id', 'trip.routeId', 'trip.coachNumber', 'coachLayout.name as coachType'])
     .select(['origin.stopId as originStopId', 'originStop.name as originName'])
     .select(['origin.scheduledAt', 'origin.expectedAt', 'origin.boardingStartedAt'])

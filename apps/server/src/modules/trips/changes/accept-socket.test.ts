@@ -1,8 +1,8 @@
 import { SOCKET_HEARTBEAT_INTERVAL_MS } from '@bus/contract';
 import { anonymousClient } from '@bus/test/api-client';
 import { advanceClock } from '@bus/test/clock';
-import { createEmptyCompany, createTestCompany } from '@bus/test/factories/companies';
-import { createTrip } from '@bus/test/factories/network';
+import { createEmptyCompany } from '@bus/test/factories/companies';
+import { createCompanyWithTrip } from '@bus/test/factories/departures';
 import { createHold } from '@bus/test/factories/tickets';
 import { setUpTestServer } from '@bus/test/server/set-up-test-server';
 import { openSocket, requestSubscription, subscribeToTrip } from '@bus/test/server/trip-sockets';
@@ -10,11 +10,6 @@ import { afterEach, expect, test, vi } from 'vitest';
 
 setUpTestServer();
 afterEach(() => vi.useRealTimers());
-
-async function createCompanyWithTrip() {
-  const company = await createTestCompany();
-  return { company, trip: await createTrip(company) };
-}
 
 test('an unknown token closes the socket with code 4401', async () => {
   const { trip } = await createCompanyWithTrip();
