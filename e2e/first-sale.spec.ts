@@ -27,11 +27,8 @@ async function addLayout(page) {
 
 async function setFare(page) {
   await pressButton(page, 'Set fares');
-  await pressButton(page, /^Dhaka – Sylhet/);
   await fillField(page, 'Fare from Dhaka to Sylhet', '500');
   await pressButton(page, 'Save');
-  await page.getByRole('button', { name: '1 of 1 sub-route priced' }).waitFor();
-  await pressButton(page, 'Back');
 }
 
 async function addTrip(page) {
@@ -41,8 +38,6 @@ async function addTrip(page) {
   await pressControl(page, 'radio', 'Hour 14');
   await pressButton(page, 'Done');
   await pressButton(page, 'Save');
-  await page.getByRole('heading', { name: 'Trips' }).waitFor();
-  await pressButton(page, 'Back');
 }
 
 async function addOwnCounter(page) {

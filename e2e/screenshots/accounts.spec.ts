@@ -48,8 +48,8 @@ test('new user states', async ({ openApp }) => {
   await getText(page, 'Supervisor').waitFor();
   await captureScreen(page, 'user--role-picker');
   await pressControl(page, 'radio', /^Supervisor/);
-  await pressButton(page, 'Counter: No counter');
-  await getText(page, 'Sayedabad counter').waitFor();
+  await pressButton(page, 'Counter: Sayedabad counter');
+  await page.getByRole('radio', { name: /^Sayedabad counter/ }).waitFor();
   await captureScreen(page, 'user--counter-picker');
   await pressControl(page, 'radio', /^Sayedabad counter/);
   await stallRequests(page, '**/v1/users');

@@ -15,7 +15,7 @@ import { cancelTicket, createBooking, createSoldTicket } from '@bus/test/factori
 import { fillField, getText, pressButton, pressControl } from '../support/actions';
 import { test } from '../support/fixtures';
 import { denyCamera, scanCode } from '../support/scanner';
-import { captureQueryStates, captureScreen, stallRequests } from '../support/screenshots';
+import { captureQueryStates, captureScreen, captureWhenVisible, stallRequests } from '../support/screenshots';
 
 const PASSENGERS = [
   { seatNumbers: ['A1'], name: 'Tanvir Hasan' },
@@ -37,11 +37,6 @@ async function createBoardingTrip() {
   await startBoarding(company, trip);
   for (const ticket of tickets.slice(0, 2)) await boardTicket(company, ticket);
   return { company, trip, tickets, booking };
-}
-
-async function captureWhenVisible(page, text, name, options) {
-  await getText(page, text).first().waitFor();
-  await captureScreen(page, name, options);
 }
 
 test('the departures of a day', async ({ openApp }) => {
@@ -169,6 +164,10 @@ test('departure costs', async ({ openApp }) => {
   await createCost(company, trip, { type: 'allowance', paidByUserId: company.agent.user.id });
   await page.reload();
   await captureWhenVisible(page, 'Fuel', 'costs--default', { isMainScreen: true });
+  await pressButton(page, 'Add cost');
+  await fillField(page, 'Amount', '1,500');
+  await captureScreen(page, 'cost-form--duplicate');
+  await page.reload();
   await pressButton(page, /Fuel/);
   await stallRequests(page, '**/v1/costs/*');
   await pressButton(page, 'Save');

@@ -7,7 +7,7 @@ import { createScriptedDay } from '@bus/test/factories/scripted-day';
 import { createSoldTicket, refundTicket } from '@bus/test/factories/tickets';
 import { fillField, getLabelled, getText, pressButton, pressControl } from '../support/actions';
 import { test } from '../support/fixtures';
-import { captureQueryStates, captureScreen, stallRequests } from '../support/screenshots';
+import { captureQueryStates, captureScreen, captureWhenVisible, stallRequests } from '../support/screenshots';
 
 const LONG_NAME = 'Mohammad Abdur Rahman Chowdhury Talukder Bhuiyan Majumder Ali'.slice(0, 60);
 const MAIN_SCREEN = { isMainScreen: true };
@@ -26,11 +26,6 @@ async function createScriptedWeek() {
   }
   await setClock(START_TIME);
   return company;
-}
-
-async function captureWhenVisible(page, text, name, options) {
-  await getText(page, text).first().waitFor();
-  await captureScreen(page, name, options);
 }
 
 async function scrollDown(page, distance) {
@@ -130,6 +125,26 @@ test('confirming a deposit', async ({ openApp }) => {
   await pressButton(page, /^Confirm deposit/);
   await captureWhenVisible(page, 'Confirmed by', 'deposit--confirmed');
   await captureQueryStates(page, 'deposit', '**/v1/deposits/*');
+});
+
+test('a duplicate deposit, one without a counter, and a deleted one', async ({ openApp }) => {
+  const company = await createTestCompany();
+  const deposit = await createDeposit(company);
+  const page = await openApp({ client: company.admin, url: '/deposits/new' });
+  await fillField(page, 'Amount', '300');
+  await pressButton(page, 'Whose cash: Choose');
+  await captureWhenVisible(page, 'Arif Hossain', 'deposit-form--staff-picker');
+  await pressControl(page, 'radio', /^Arif Hossain/);
+  await captureWhenVisible(page, 'Record another · ৳300', 'deposit-form--duplicate', MAIN_SCREEN);
+
+  await pressButton(page, /^Whose cash/);
+  await pressControl(page, 'radio', /^Administrator/);
+  await pressButton(page, 'Record deposit · ৳300');
+  await captureWhenVisible(page, /^Choose the counter/, 'deposit-form--counter');
+
+  await company.supervisor.delete(`/v1/deposits/${deposit.id}`);
+  const detailPage = await openApp({ client: company.admin, url: `/deposits/${deposit.id}` });
+  await captureWhenVisible(detailPage, 'Deposit not found', 'deposit--deleted');
 });
 
 test('deposits without data', async ({ openApp }) => {

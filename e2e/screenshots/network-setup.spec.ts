@@ -11,14 +11,13 @@ import {
 import { createSoldTicket } from '@bus/test/factories/tickets';
 import { fillField, getText, pressButton, pressControl } from '../support/actions';
 import { test } from '../support/fixtures';
-import { captureQueryStates, captureScreen, stallRequests } from '../support/screenshots';
+import { captureQueryStates, captureScreen, captureWhenVisible, stallRequests } from '../support/screenshots';
 
 const LONG_NAME = 'Bangabandhu Bridge West Toll Plaza and Highway Rest Area Two';
 
 async function captureUrl(page, url, expectedText, name, options) {
   await page.goto(url);
-  await getText(page, expectedText).first().waitFor();
-  await captureScreen(page, name, options);
+  await captureWhenVisible(page, expectedText, name, options);
 }
 
 test('the checklist and the empty lists', async ({ openApp }) => {
@@ -29,6 +28,9 @@ test('the checklist and the empty lists', async ({ openApp }) => {
   for (const list of ['stops', 'routes', 'layouts', 'fares', 'trips', 'counters']) {
     await captureUrl(page, `/setup/${list}`, /^No /, `setup-${list}--empty`);
   }
+  await page.goto('/setup/trips/new');
+  await pressButton(page, 'Route: Choose');
+  await captureWhenVisible(page, 'Add a route', 'setup-trip--no-routes');
   for (const name of ['Dhaka', 'Cumilla', 'Feni', 'Chattogram']) await createStop(company, { name });
   await captureUrl(page, '/sell', '4 added', 'trip-search--setup', { isMainScreen: true });
 });
@@ -85,6 +87,10 @@ test('routes and coach layouts', async ({ openApp }) => {
   await captureScreen(page, 'setup-layout--default', { isMainScreen: true });
   await pressButton(page, 'Seat J3');
   await captureScreen(page, 'setup-layout--cell');
+  await pressControl(page, 'radio', 'Blocked');
+  await pressButton(page, 'Done');
+  await pressControl(page, 'radio', '2+1');
+  await captureScreen(page, 'setup-layout--reset');
 });
 
 test('fares', async ({ openApp }) => {

@@ -1,3 +1,5 @@
+import { getText } from './actions';
+
 const PHONE = { width: 360, height: 720 };
 const RENDER_DELAY_MS = 250;
 
@@ -37,6 +39,11 @@ export async function captureScreen(page, name, { isMainScreen = false } = {}) {
     await page.evaluate(applyFontScale, VARIANTS[variant].fontScale ?? 1);
     await page.screenshot({ path: `screenshots/${name}--${variant}.png`, animations: 'disabled' });
   }
+}
+
+export async function captureWhenVisible(page, text, name, options) {
+  await getText(page, text).first().waitFor();
+  await captureScreen(page, name, options);
 }
 
 /** Leaves the requests that match `urlPattern` unanswered, for a loading or submitting state. */

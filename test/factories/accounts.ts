@@ -28,6 +28,12 @@ export function createRole(company, fields) {
   );
 }
 
+/** Signs in a user whose custom role has exactly `permissions`. */
+export async function createUserWithPermissions(company, permissions, fields) {
+  const role = await createRole(company, { permissions });
+  return createSignedInUser(company, { roleId: role.id, ...fields });
+}
+
 /** Signs in a user whose role has an agent's permissions and `users.manage`. */
 export async function createUserManager(company) {
   const permissions = [...company.agent.user.permissions, 'users.manage'];

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Field, useFieldBoxStyles } from './field';
 import { Icon } from './icon';
 import { MAX_FONT_SCALE, TEXT_STYLES } from './text';
-import { MIN_TOUCH_SIZE, useColors } from './theme';
+import { MIN_TOUCH_SIZE, SPACING, useColors } from './theme';
 
 export type TextInputHandle = ComponentRef<typeof TextInput>;
 
@@ -52,7 +52,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { color: colors.text }]}
+          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
         />
         {accessory}
       </View>
@@ -71,5 +71,11 @@ const styles = StyleSheet.create({
     // The box around the input shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 2 * MIN_TOUCH_SIZE,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.md,
+    verticalAlign: 'top',
   },
 });

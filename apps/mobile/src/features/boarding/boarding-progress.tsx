@@ -54,13 +54,8 @@ export function BoardingProgress({
   const [isPickingStop, setIsPickingStop] = useState(false);
   return (
     <Card>
-      <Row>
-        <Text
-          variant="detail"
-          color="secondaryText"
-          isFlexible
-          style={{ lineHeight: TEXT_STYLES.title.lineHeight }}
-        >
+      <Row canWrap justify="space-between">
+        <Text variant="detail" color="secondaryText" style={{ lineHeight: TEXT_STYLES.title.lineHeight }}>
           <Trans
             i18nKey="boarding.progress"
             values={{ boardedCount, passengerCount: passengers.length }}

@@ -1,21 +1,27 @@
+import type { TripStop } from '@bus/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { showSuccessToast } from '../../ui/toast';
 import { useMarkDepartedMutation } from './boarding-api';
-import type { BoardingGroup } from './boarding-groups';
 
 interface DepartProps {
   tripId: string;
-  group: BoardingGroup;
+  stop: TripStop;
+  /** The passengers of `stop` who have not boarded. Omitted for a user who cannot see passengers. */
+  missingCount?: number;
 }
 
-function DepartSheet({ tripId, group, onClose }: DepartProps & { onClose: () => void }): ReactNode {
+function DepartSheet({
+  tripId,
+  stop,
+  missingCount = 0,
+  onClose,
+}: DepartProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const [markDeparted, mutation] = useMarkDepartedMutation();
-  const { stopId, name: stopName } = group.stop;
-  const missingCount = group.passengers.length - group.boardedCount;
+  const { stopId, name: stopName } = stop;
   const consequence = t('boarding.depart.message');
 
   async function confirmDeparture(): Promise<void> {
@@ -43,16 +49,14 @@ function DepartSheet({ tripId, group, onClose }: DepartProps & { onClose: () => 
   );
 }
 
-export function DepartButton({ tripId, group }: DepartProps): ReactNode {
+export function DepartButton(props: DepartProps): ReactNode {
   const { t } = useTranslation();
   // The sheet keeps the stop that it opened with, even if a refresh moves the screen on to the next stop.
-  const [departingGroup, setDepartingGroup] = useState<BoardingGroup | null>(null);
+  const [sheetProps, setSheetProps] = useState<DepartProps | null>(null);
   return (
     <>
-      <Button label={t('boarding.depart.action')} isFlexible onPress={() => setDepartingGroup(group)} />
-      {departingGroup && (
-        <DepartSheet tripId={tripId} group={departingGroup} onClose={() => setDepartingGroup(null)} />
-      )}
+      <Button label={t('boarding.depart.action')} isFlexible onPress={() => setSheetProps(props)} />
+      {sheetProps && <DepartSheet {...sheetProps} onClose={() => setSheetProps(null)} />}
     </>
   );
 }

@@ -84,7 +84,13 @@ export function PassengerListScreen({
         (canBoard || canDepart) && (
           <Row align="stretch">
             {canBoard && <ScanButton tripId={tripId} isMainAction={!canDepart} />}
-            {canDepart && currentGroup && <DepartButton tripId={tripId} group={currentGroup} />}
+            {canDepart && currentGroup && (
+              <DepartButton
+                tripId={tripId}
+                stop={currentGroup.stop}
+                missingCount={currentGroup.passengers.length - currentGroup.boardedCount}
+              />
+            )}
           </Row>
         )
       }

@@ -3,12 +3,14 @@ import { useFormik } from 'formik';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useActor } from '../../state/use-actor';
+import { useActor, useMoneyFormatter } from '../../state/use-actor';
 import { Chip } from '../../ui/choice-group';
 import { FormAmountField } from '../../ui/form/form-amount-field';
 import { FormSheet } from '../../ui/form/form-sheet';
 import { FormTextField } from '../../ui/form/form-text-field';
+import { parseHundredths } from '../../ui/form/parse-hundredths';
 import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { SelectField } from '../../ui/select-field';
 import { showSuccessToast } from '../../ui/toast';
 import { StaffPickerSheet } from '../staff/staff-picker-sheet';
@@ -21,12 +23,14 @@ interface CostSheetProps {
   tripId: string;
   /** The cost to edit. Without it, the sheet adds one. */
   cost?: DepartureCost;
+  tripCosts: DepartureCost[];
   onClose: () => void;
 }
 
-export function CostSheet({ tripId, cost, onClose }: CostSheetProps): ReactNode {
+export function CostSheet({ tripId, cost, tripCosts, onClose }: CostSheetProps): ReactNode {
   const { t } = useTranslation();
   const { currency } = useActor().company;
+  const formatMoney = useMoneyFormatter();
   const [createCost, creation] = useCreateCostMutation();
   const [updateCost, update] = useUpdateCostMutation();
   const [isPickingPayer, setIsPickingPayer] = useState(false);
@@ -35,6 +39,10 @@ export function CostSheet({ tripId, cost, onClose }: CostSheetProps): ReactNode 
     validate: (values) => validateCost(values, currency),
     onSubmit: saveCost,
   });
+  const amountCents = parseHundredths(formik.values.amount);
+  const isDuplicate =
+    cost === undefined &&
+    tripCosts.some((other) => other.type === formik.values.type && other.amountCents === amountCents);
 
   async function saveCost(values: CostValues): Promise<void> {
     const input = convertToCostInput(values);
@@ -54,11 +62,16 @@ export function CostSheet({ tripId, cost, onClose }: CostSheetProps): ReactNode 
     });
   }
 
+  function getSubmitLabel(): string {
+    if (cost || Number.isNaN(amountCents)) return t('common.save');
+    return t(isDuplicate ? 'costs.addDuplicate' : 'costs.addAmount', { amount: formatMoney(amountCents) });
+  }
+
   return (
     <FormSheet
       title={t(cost ? 'costs.edit' : 'costs.add')}
       formik={formik}
-      submitLabel={t('common.save')}
+      submitLabel={getSubmitLabel()}
       error={creation.error ?? update.error}
       onClose={onClose}
     >
@@ -76,6 +89,7 @@ export function CostSheet({ tripId, cost, onClose }: CostSheetProps): ReactNode 
         ))}
       </Row>
       <FormAmountField name="amount" nextName="note" label={t('costs.amount')} />
+      {isDuplicate && <Notice message={t('costs.duplicate')} />}
       <FormTextField name="note" label={t('costs.note')} maxLength={MAX_COST_NOTE_LENGTH} />
       <SelectField
         label={t('costs.payer')}

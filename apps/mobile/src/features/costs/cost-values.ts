@@ -10,6 +10,7 @@ import {
 } from '@bus/contract';
 import type { FormikErrors } from 'formik';
 import { t } from 'i18next';
+import { parseHundredths } from '../../ui/form/parse-hundredths';
 import { getAmountError } from '../../ui/form/validation';
 
 export interface CostValues {
@@ -36,7 +37,5 @@ export function validateCost(values: CostValues, currency: string): FormikErrors
 
 /** Requires values that `validateCost` accepted. */
 export function convertToCostInput({ type, amount, note, paidByUserId }: CostValues): CostInput {
-  const parsedAmount = parseAmount(amount);
-  if (parsedAmount.status !== 'valid') throw new Error(`amount (${amount}) is ${parsedAmount.status}`);
-  return { type, amountCents: parsedAmount.amountCents, note, paidByUserId };
+  return { type, amountCents: parseHundredths(amount), note, paidByUserId };
 }

@@ -29,7 +29,7 @@ test('an added cost is listed with the user whose cash paid it', async () => {
   await pressButton(/^Paid by:/);
   await pressControl('radio', /Arif Hossain/);
 
-  await pressButton('Save');
+  await pressButton('Add cost · ৳150');
 
   expect(await screen.findByText('Paid from Arif Hossain’s cash')).toBeOnTheScreen();
 });
@@ -39,7 +39,7 @@ test('an amount of 1,000,000 shows the limit', async () => {
   await pressButton('Add cost');
   await fillField('Amount', '1,000,000');
 
-  await pressButton('Save');
+  await pressButton('Add cost · ৳10,00,000');
 
   expect(await screen.findByText('Enter an amount above 0 and below ৳10,00,000.')).toBeOnTheScreen();
 });
@@ -62,4 +62,13 @@ test('deleting the only cost shows the empty state', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText('No costs yet')).toBeOnTheScreen();
+});
+
+test('the form says when the trip already has the same cost', async () => {
+  await renderCosts();
+  await pressButton('Add cost');
+
+  await fillField('Amount', '200');
+
+  expect(await screen.findByRole('button', { name: 'Add another · ৳200' })).toBeOnTheScreen();
 });

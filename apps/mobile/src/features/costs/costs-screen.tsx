@@ -65,6 +65,7 @@ export function CostsScreen(): ReactNode {
   const { tripId } = useLocalSearchParams<{ tripId: string }>();
   const { currentData: trip } = useGetTripQuery(tripId);
   const query = useListTripCostsQuery(tripId);
+  const costs = query.currentData?.items ?? [];
   const [openForm, setOpenForm] = useState<{ cost?: DepartureCost } | null>(null);
 
   return (
@@ -76,7 +77,7 @@ export function CostsScreen(): ReactNode {
       }
     >
       <List
-        items={query.currentData?.items ?? []}
+        items={costs}
         getKey={(cost) => cost.id}
         renderItem={(cost) => <CostRow cost={cost} onPress={() => setOpenForm({ cost })} />}
         header={<QueryView query={query}>{({ totals }) => <TripTotals totals={totals} />}</QueryView>}
@@ -87,7 +88,9 @@ export function CostsScreen(): ReactNode {
         }
         onRefresh={query.refetch}
       />
-      {openForm && <CostSheet tripId={tripId} cost={openForm.cost} onClose={() => setOpenForm(null)} />}
+      {openForm && (
+        <CostSheet tripId={tripId} cost={openForm.cost} tripCosts={costs} onClose={() => setOpenForm(null)} />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { Deposit } from '@bus/contract';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoneyFormatter } from '../../state/use-actor';
@@ -43,7 +43,7 @@ export function DeleteDepositButton({ deposit }: { deposit: Deposit }): ReactNod
   return (
     <>
       <IconButton
-        icon={Trash}
+        icon={Trash2}
         color="danger"
         label={t('deposits.delete')}
         onPress={() => setIsConfirming(true)}

@@ -2,9 +2,10 @@ import { formatAmount, MAX_DEPOSIT_REFERENCE_LENGTH } from '@bus/contract';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useFormikContext } from 'formik';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRelativeDate } from '../../i18n/format';
 import { useActor, useMoneyFormatter } from '../../state/use-actor';
@@ -12,11 +13,12 @@ import { useToday } from '../../state/use-server-time';
 import { LinkButton } from '../../ui/button';
 import { CalendarSheet } from '../../ui/calendar-sheet';
 import { FormAmountField } from '../../ui/form/form-amount-field';
+import { FormPickerField } from '../../ui/form/form-picker-field';
 import { FormTextField } from '../../ui/form/form-text-field';
 import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { SelectField } from '../../ui/select-field';
 import { useGetBalanceQuery } from '../balances/balances-api';
+import { CounterPickerSheet } from '../setup/counters/counter-picker-sheet';
 import { StaffPickerSheet } from '../staff/staff-picker-sheet';
 import { type DepositValues, readAmountCents } from './deposit-values';
 
@@ -57,25 +59,55 @@ function CashInHandNotice(): ReactNode {
 export function DepositFields(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { values, errors, submitCount, setValues, setFieldValue } = useFormikContext<DepositValues>();
-  const [openSheet, setOpenSheet] = useState<'user' | 'date' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const { values, setValues, setFieldValue } = useFormikContext<DepositValues>();
   return (
     <Card gap="lg">
-      <SelectField
+      <FormPickerField
+        name="userId"
         label={t('deposits.user')}
         icon={UserRound}
         value={values.userName === '' ? undefined : values.userName}
-        error={submitCount > 0 ? errors.userId : undefined}
-        onPress={() => setOpenSheet('user')}
+        renderPicker={(closePicker) => (
+          <StaffPickerSheet
+            title={t('deposits.user')}
+            selectedId={values.userId}
+            onSelect={({ id, name }) =>
+              void setValues({ ...values, userId: id, userName: name, counter: undefined })
+            }
+            onClose={closePicker}
+          />
+        )}
       />
+      {values.counter !== undefined && (
+        <FormPickerField
+          name="counter"
+          label={t('deposits.counter')}
+          icon={Store}
+          value={values.counter?.name}
+          renderPicker={(closePicker) => (
+            <CounterPickerSheet
+              selectedId={values.counter?.id}
+              onSelect={(counter) => setFieldValue('counter', counter)}
+              onClose={closePicker}
+            />
+          )}
+        />
+      )}
       <FormAmountField name="amount" nextName="reference" label={t('deposits.amount')} />
       <CashInHandNotice />
-      <SelectField
+      <FormPickerField
+        name="depositDate"
         label={t('deposits.date')}
         icon={CalendarDays}
         value={formatRelativeDate(values.depositDate, today)}
-        onPress={() => setOpenSheet('date')}
+        renderPicker={(closePicker) => (
+          <CalendarSheet
+            date={values.depositDate}
+            maxDate={today}
+            onSelect={(date) => void setFieldValue('depositDate', date)}
+            onClose={closePicker}
+          />
+        )}
       />
       <FormTextField
         name="reference"
@@ -83,22 +115,6 @@ export function DepositFields(): ReactNode {
         hint={t('deposits.referenceHint')}
         maxLength={MAX_DEPOSIT_REFERENCE_LENGTH}
       />
-      {openSheet === 'user' && (
-        <StaffPickerSheet
-          title={t('deposits.user')}
-          selectedId={values.userId}
-          onSelect={({ id, name }) => void setValues({ ...values, userId: id, userName: name })}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'date' && (
-        <CalendarSheet
-          date={values.depositDate}
-          maxDate={today}
-          onSelect={(date) => void setFieldValue('depositDate', date)}
-          onClose={closeSheet}
-        />
-      )}
     </Card>
   );
 }

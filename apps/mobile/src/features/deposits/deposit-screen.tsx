@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { convertToApiError } from '../../api/api-error';
 import { useMoneyFormatter } from '../../state/use-actor';
 import { Button, IconButton } from '../../ui/button';
 import { Form } from '../../ui/form/form';
@@ -89,6 +90,7 @@ function DepositDetail({ deposit, query }: { deposit: Deposit; query: QueryState
 export function DepositScreen(): ReactNode {
   const { depositId } = useLocalSearchParams<{ depositId: string }>();
   const query = useGetDepositQuery(depositId);
-  if (query.currentData === undefined) return <DepositFallbackScreen query={query} />;
+  const isDeleted = convertToApiError(query.error).code === 'NOT_FOUND';
+  if (query.currentData === undefined || isDeleted) return <DepositFallbackScreen query={query} />;
   return <DepositDetail deposit={query.currentData} query={query} />;
 }

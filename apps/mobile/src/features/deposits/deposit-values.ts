@@ -1,4 +1,4 @@
-import { type DepositInput, depositInputSchema, parseAmount } from '@bus/contract';
+import { type Counter, type DepositInput, depositInputSchema, parseAmount } from '@bus/contract';
 import type { FormikErrors } from 'formik';
 import { t } from 'i18next';
 import { getAmountError, validateWithSchema } from '../../ui/form/validation';
@@ -7,6 +7,8 @@ export interface DepositValues {
   /** Empty until a user is chosen. */
   userId: string;
   userName: string;
+  /** Absent while the server derives the counter from the user or the recorder. Null when neither has one. */
+  counter?: Counter | null;
   amount: string;
   depositDate: string;
   reference: string;
@@ -27,20 +29,18 @@ export function validateAmount({ amount }: { amount: string }): { amount?: strin
 
 export function convertToDepositInput({
   userId,
+  counter,
   amount,
   depositDate,
   reference,
 }: DepositValues): DepositInput {
-  return { userId, amountCents: readAmountCents(amount), depositDate, reference };
+  return { userId, counterId: counter?.id, amountCents: readAmountCents(amount), depositDate, reference };
 }
 
 export function validateDeposit(values: DepositValues): FormikErrors<DepositValues> {
-  const schemaErrors = validateWithSchema<DepositValues>(
-    depositInputSchema.omit({ amountCents: true }),
-    values,
-    {
-      userId: t('deposits.userRequired'),
-    },
-  );
-  return { ...schemaErrors, ...validateAmount(values) };
+  const errors = validateWithSchema<DepositValues>(depositInputSchema.omit({ amountCents: true }), values, {
+    userId: t('deposits.userRequired'),
+  });
+  if (values.counter === null) errors.counter = t('deposits.counterRequired');
+  return { ...errors, ...validateAmount(values) };
 }

@@ -1,4 +1,4 @@
-import { readBody } from '@bus/test/api-client';
+import { nodeFetch, readBody } from '@bus/test/api-client';
 import { createTestCompany } from '@bus/test/factories/companies';
 import { createDeposit } from '@bus/test/factories/money';
 import { createSoldTicket } from '@bus/test/factories/tickets';
@@ -9,15 +9,19 @@ import { screen } from '@testing-library/react-native';
 
 setUpScreenTests();
 
+async function chooseUser(name) {
+  await pressButton('Whose cash: Choose');
+  await pressControl('radio', name);
+}
+
 /** Opens the form from the list, and chooses the agent, who has 500.00 in cash. */
-async function renderDepositForm() {
+async function renderDepositForm(fetch) {
   const company = await createTestCompany({ fareCents: 50_000 });
   await createSoldTicket(company);
-  await renderApp({ client: company.supervisor, url: '/deposits' });
+  await renderApp({ client: company.supervisor, url: '/deposits', fetch });
   await screen.findByText('No deposits yet');
   await pressButton('Record deposit');
-  await pressButton('Whose cash: Choose');
-  await pressControl('radio', /Arif Hossain/);
+  await chooseUser(/Arif Hossain/);
 }
 
 /** Opens an unconfirmed deposit of 300.00 from the list. */
@@ -117,4 +121,57 @@ test('a link to a deleted deposit says so', async () => {
   await renderApp({ client: company.admin, url: `/deposits/${deposit.id}` });
 
   expect(await screen.findByText('Deposit not found')).toBeOnTheScreen();
+});
+
+test('a deposit that is deleted while it is open says so', async () => {
+  const company = await createTestCompany();
+  const deposit = await createDeposit(company, { amountCents: 30_000 });
+  await renderApp({ client: company.admin, url: `/deposits/${deposit.id}` });
+  await fillField('Amount you counted', '300');
+  await readBody(company.supervisor.delete(`/v1/deposits/${deposit.id}`));
+
+  await pressButton('Confirm deposit · ৳300');
+
+  expect(await screen.findByText('Deposit not found')).toBeOnTheScreen();
+});
+
+test('the form says when the same deposit is already recorded', async () => {
+  const company = await createTestCompany();
+  await createDeposit(company, { amountCents: 30_000 });
+  await renderApp({ client: company.supervisor, url: '/deposits/new' });
+  await chooseUser(/Arif Hossain/);
+
+  await fillField('Amount', '300');
+
+  expect(await screen.findByRole('button', { name: 'Record another · ৳300' })).toBeOnTheScreen();
+});
+
+test('the form asks for a counter when neither the user nor the recorder has one', async () => {
+  await renderApp({ client: (await createTestCompany()).admin, url: '/deposits/new' });
+  await chooseUser(/Administrator/);
+  await fillField('Amount', '300');
+  await pressButton('Record deposit · ৳300');
+
+  await pressButton('Counter: Choose');
+  await pressControl('radio', /^Sayedabad counter/);
+  await pressButton('Record deposit · ৳300');
+
+  expect(await screen.findByText('Deposit recorded')).toBeOnTheScreen();
+});
+
+test('Back offers no discard while the deposit is being recorded', async () => {
+  let releaseRequest;
+  const released = new Promise((resolve) => (releaseRequest = resolve));
+  await renderDepositForm(async (request) => {
+    if (request.method === 'POST') await released;
+    return nodeFetch(request);
+  });
+  await pressButton('Deposit all');
+  await pressButton('Record deposit · ৳500');
+
+  await pressButton('Back');
+
+  expect(screen.queryByText('Discard what you typed?')).toBeNull();
+  releaseRequest();
+  expect(await screen.findByText('Today · Sayedabad counter')).toBeOnTheScreen();
 });

@@ -65,3 +65,15 @@ test('a chosen seat that is sold before the save must be chosen again', async ()
 
   expect(await screen.findByText('Choose a seat for 1 more passenger.')).toBeOnTheScreen();
 });
+
+test('seats chosen for another layout are not saved', async () => {
+  const { company, ticket } = await chooseMinibus(['J1']);
+  await pressButton('Assign all');
+  await pressButton(/^Coach layout/);
+  await pressControl('radio', /^AC/);
+  await screen.findByText('Every passenger keeps their seat number.');
+
+  await saveCoach();
+
+  expect((await getTicket(company.agent, ticket)).seatNumbers).toEqual(['J1']);
+});

@@ -9,11 +9,12 @@ import { useToday } from '../../state/use-server-time';
 import { Button } from '../../ui/button';
 import { Form } from '../../ui/form/form';
 import { FormTextField } from '../../ui/form/form-text-field';
-import { useDiscardGuard } from '../../ui/form/use-discard-guard';
+import { useFormGuard } from '../../ui/form/use-form-guard';
 import { validateWithSchema } from '../../ui/form/validation';
+import { Card } from '../../ui/layout';
 import { goBack } from '../../ui/navigation';
 import { ErrorNotice } from '../../ui/notice';
-import { QueryFallback, QueryView } from '../../ui/query-view';
+import { QueryView } from '../../ui/query-view';
 import { Screen, ScreenContent } from '../../ui/screen';
 import { SelectField } from '../../ui/select-field';
 import { CardsSkeleton } from '../../ui/skeleton';
@@ -22,6 +23,7 @@ import { showSuccessToast } from '../../ui/toast';
 import { useGetTripQuery } from '../departures/departures-api';
 import { formatTripSummary } from '../departures/format-trip';
 import { LayoutPickerSheet } from '../setup/layouts/layout-picker-sheet';
+import { RecordLoader } from '../setup/shared/record-loader';
 import { useChangeCoachMutation, usePreviewCoachChangeQuery } from './disruptions-api';
 import { convertToAssignments, listSeatMoves } from './seat-assignments';
 import { SeatMoveList } from './seat-move-list';
@@ -38,14 +40,19 @@ function ChangeCoachForm({ trip }: { trip: Trip }): ReactNode {
       validateWithSchema(coachChangeInputSchema, values, { coachNumber: t('disruptions.coach.numberError') }),
     onSubmit: saveCoach,
   });
-  const { discardSheet, allowLeaving } = useDiscardGuard(formik.dirty);
+  const { discardSheet, allowLeaving } = useFormGuard(formik);
   const { layoutId, seatAssignments } = formik.values;
   const previewQuery = usePreviewCoachChangeQuery({ tripId: trip.id, layoutId });
   const moves = listSeatMoves(previewQuery.currentData?.displacedSeats ?? [], seatAssignments);
   const unassignedCount = moves.filter((move) => move.newSeatNumber === undefined).length;
 
   async function saveCoach(values: CoachChangeInput): Promise<void> {
-    const { error } = await changeCoach({ tripId: trip.id, ...values });
+    // values.seatAssignments can still hold the choices made for another layout.
+    const { error } = await changeCoach({
+      ...values,
+      tripId: trip.id,
+      seatAssignments: convertToAssignments(moves),
+    });
     if (error !== undefined) return;
     allowLeaving();
     goBack();
@@ -72,20 +79,22 @@ function ChangeCoachForm({ trip }: { trip: Trip }): ReactNode {
   return (
     <Screen title={t('disruptions.coach.title')} subtitle={formatTripSummary(trip, today)} footer={footer}>
       <ScreenContent onRefresh={previewQuery.refetch}>
-        <Form formik={formik}>
-          <FormTextField
-            name="coachNumber"
-            label={t('disruptions.coach.number')}
-            icon={BusFront}
-            autoCapitalize="characters"
+        <Card>
+          <Form formik={formik}>
+            <FormTextField
+              name="coachNumber"
+              label={t('disruptions.coach.number')}
+              icon={BusFront}
+              autoCapitalize="characters"
+            />
+          </Form>
+          <SelectField
+            label={t('disruptions.coach.layout')}
+            icon={Armchair}
+            value={layoutName}
+            onPress={() => setIsPickingLayout(true)}
           />
-        </Form>
-        <SelectField
-          label={t('disruptions.coach.layout')}
-          icon={Armchair}
-          value={layoutName}
-          onPress={() => setIsPickingLayout(true)}
-        />
+        </Card>
         <QueryView query={previewQuery} skeleton={<CardsSkeleton count={1} />}>
           {({ layout }) => (
             <SeatMoveList
@@ -117,13 +126,9 @@ function ChangeCoachForm({ trip }: { trip: Trip }): ReactNode {
 export function ChangeCoachScreen(): ReactNode {
   const { t } = useTranslation();
   const { tripId } = useLocalSearchParams<{ tripId: string }>();
-  const query = useGetTripQuery(tripId);
-  if (query.currentData !== undefined) return <ChangeCoachForm trip={query.currentData} />;
   return (
-    <Screen title={t('disruptions.coach.title')}>
-      <ScreenContent>
-        <QueryFallback query={query} />
-      </ScreenContent>
-    </Screen>
+    <RecordLoader title={t('disruptions.coach.title')} query={useGetTripQuery(tripId)}>
+      {(trip) => <ChangeCoachForm trip={trip} />}
+    </RecordLoader>
   );
 }

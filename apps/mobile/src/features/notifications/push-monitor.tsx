@@ -1,8 +1,8 @@
-import { DEFAULT_LANGUAGE, languageSchema, pushDataSchema } from '@bus/contract';
+import { pushDataSchema } from '@bus/contract';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { api } from '../../api/api';
+import { useLanguage } from '../../i18n/use-language';
 import { useServices } from '../../services/services';
 import { useAppDispatch } from '../../state/core-state';
 import { selectToken } from '../../state/session-slice';
@@ -14,8 +14,7 @@ import { usePushRegistration } from './use-push-registration';
 export function PushMonitor(): null {
   const dispatch = useAppDispatch();
   const { push } = useServices();
-  const { i18n } = useTranslation();
-  const language = languageSchema.safeParse(i18n.language).data ?? DEFAULT_LANGUAGE;
+  const language = useLanguage();
   const sessionToken = useSelector(selectToken);
   const registration = usePushRegistration();
   const [registerPushDevice] = useRegisterPushDeviceMutation();

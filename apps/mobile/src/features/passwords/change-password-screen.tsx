@@ -9,7 +9,7 @@ import { sessionStarted } from '../../state/session-slice';
 import { Button } from '../../ui/button';
 import { Form } from '../../ui/form/form';
 import { FormPasswordField } from '../../ui/form/form-password-field';
-import { useDiscardGuard } from '../../ui/form/use-discard-guard';
+import { useFormGuard } from '../../ui/form/use-form-guard';
 import { validateWithSchema } from '../../ui/form/validation';
 import { Card } from '../../ui/layout';
 import { goBack } from '../../ui/navigation';
@@ -33,7 +33,7 @@ export function ChangePasswordScreen(): ReactNode {
     validate: (values) => validateWithSchema(passwordChangeInputSchema, values, fieldErrors),
     onSubmit: submitChange,
   });
-  const { discardSheet, allowLeaving } = useDiscardGuard(formik.dirty);
+  const { discardSheet, allowLeaving } = useFormGuard(formik);
 
   async function submitChange(values: PasswordChangeInput): Promise<void> {
     const { data: session, error } = await changePassword(values);

@@ -51,14 +51,11 @@ export function BarChart({ label, bars, highlightedKey, onSelect }: BarChartProp
     const columnProps = { 'aria-label': `${name}: ${formatMoney(amountCents)}`, style: styles.column };
     const content = (
       <>
-        <View
-          style={[
-            styles.bar,
-            { height, top: amountCents < 0 ? getTop(0) : getTop(0) - height },
-            amountCents < 0 && styles.negativeBar,
-            isDimmed && styles.dimmedBar,
-          ]}
-        />
+        <View style={[styles.bar, { height, top: amountCents < 0 ? getTop(0) : getTop(0) - height }]}>
+          <View
+            style={[styles.barFill, amountCents < 0 && styles.negativeBar, isDimmed && styles.dimmedBar]}
+          />
+        </View>
         {hasLabel && (
           <Text
             variant="caption"
@@ -143,7 +140,9 @@ const useStyles = createStyles((colors) => ({
   tickLabel: { width: AXIS_WIDTH },
   gridLine: { flex: 1, height: 1, backgroundColor: colors.divider },
   column: { flex: 1, alignItems: 'center' },
-  bar: { position: 'absolute', width: '68%', maxWidth: 44, borderRadius: 5, backgroundColor: colors.primary },
+  // The opaque background hides the grid lines behind a dimmed bar.
+  bar: { position: 'absolute', width: '68%', maxWidth: 44, backgroundColor: colors.surface },
+  barFill: { flex: 1, borderRadius: 5, backgroundColor: colors.primary },
   negativeBar: { backgroundColor: colors.danger },
   dimmedBar: { opacity: 0.42 },
   barLabel: {

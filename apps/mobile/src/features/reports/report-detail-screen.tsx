@@ -15,25 +15,34 @@ import { formatFigure } from './report-figures';
 import { useGetDailyReportQuery } from './reports-api';
 import { TransactionList } from './transaction-list';
 
-/** Returns the figures to list below net sales. A payment channel has no margin, and zeros are left out. */
-function listSecondaryFigureNames(totals: ReportFigures, filter: ReportFilter): (keyof ReportFigures)[] {
-  const names: (keyof ReportFigures)[] = [
-    'soldTicketCount',
-    'netCashCents',
-    'commissionCents',
-    'overpaymentsCents',
-    'transfersCents',
-    'costsCents',
-  ];
-  const nonZeroNames = names.filter((name) => totals[name] !== 0);
-  const hasMargin = filter.channel === undefined && totals.marginCents !== totals.netSalesCents;
-  return hasMargin ? [...nonZeroNames, 'marginCents'] : nonZeroNames;
+const SECONDARY_FIGURE_NAMES = [
+  'soldTicketCount',
+  'netCashCents',
+  'commissionCents',
+  'overpaymentsCents',
+] as const;
+
+/** Continues the sum from net sales to the margin. */
+function MarginRows({ totals }: { totals: ReportFigures }): ReactNode {
+  const { t } = useTranslation();
+  const formatMoney = useMoneyFormatter();
+  if (totals.transfersCents === 0 && totals.costsCents === 0) return null;
+  return (
+    <>
+      {totals.transfersCents !== 0 && (
+        <AmountRow label={t('reports.figures.transfersCents')} value={formatMoney(totals.transfersCents)} />
+      )}
+      <AmountRow label={t('reports.figures.costsCents')} value={formatMoney(-totals.costsCents)} />
+      <Divider />
+      <AmountRow label={t('reports.figures.marginCents')} value={formatMoney(totals.marginCents)} />
+    </>
+  );
 }
 
 function FigureCards({ totals, filter }: { totals: ReportFigures; filter: ReportFilter }): ReactNode {
   const { t } = useTranslation();
   const formatMoney = useMoneyFormatter();
-  const secondaryNames = listSecondaryFigureNames(totals, filter);
+  const secondaryNames = SECONDARY_FIGURE_NAMES.filter((name) => totals[name] !== 0);
   return (
     <>
       <Card gap="sm">
@@ -45,6 +54,7 @@ function FigureCards({ totals, filter }: { totals: ReportFigures; filter: Report
           label={t('reports.figures.netSalesCents')}
           value={formatMoney(totals.netSalesCents)}
         />
+        {filter.channel === undefined && <MarginRows totals={totals} />}
       </Card>
       {secondaryNames.length > 0 && (
         <Card gap="sm">

@@ -1,4 +1,4 @@
-import { SECOND_MS, type Trip } from '@bus/contract';
+import { SECOND_MS, type Trip, type TripStop } from '@bus/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -13,6 +13,7 @@ import { SectionHeader } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { QueryView } from '../../ui/query-view';
 import { Screen, ScreenContent } from '../../ui/screen';
+import { DepartButton } from '../boarding/depart-button';
 import { useGetTripQuery } from '../departures/departures-api';
 import { CancelTripButton } from '../disruptions/cancel-trip-button';
 import { WaitingTickets } from '../disruptions/waiting-tickets';
@@ -45,7 +46,17 @@ function TripDetails({ trip }: { trip: Trip }): ReactNode {
   );
 }
 
-/** The optional `stopId` parameter is the stop at which the manifest opens. */
+function findPreferredStop(stops: TripStop[], preferredStopId: string | undefined): TripStop | undefined {
+  return stops.find((stop) => stop.stopId === preferredStopId) ?? stops[0];
+}
+
+/** Lists the stops that can still be marked departed. */
+function listUnmarkedStops(trip: Trip | undefined): TripStop[] {
+  if (trip === undefined || trip.status === 'cancelled') return [];
+  return trip.stops.slice(0, -1).filter((stop) => !stop.isMarkedDeparted);
+}
+
+/** The optional `stopId` parameter is the stop to which the main button applies. */
 export function TripScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
@@ -53,7 +64,9 @@ export function TripScreen(): ReactNode {
   const query = useGetTripQuery(params.tripId, usePolling(REFRESH_INTERVAL_MS));
   const trip = query.currentData;
   const canViewManifest = useHasPermission('manifests.view');
-  const [boardableStop] = useBoardableStops(trip);
+  const canDepart = useHasPermission('departures.manage');
+  const boardableStop = findPreferredStop(useBoardableStops(trip), params.stopId);
+  const unmarkedStop = findPreferredStop(listUnmarkedStops(trip), params.stopId);
 
   function renderMainAction(): ReactNode {
     if (canViewManifest) {
@@ -65,15 +78,17 @@ export function TripScreen(): ReactNode {
         />
       );
     }
-    return (
-      boardableStop && (
+    if (boardableStop) {
+      return (
         <Button
           icon={ClipboardList}
           label={t('boarding.list')}
           onPress={() => openBoardingList(params.tripId, boardableStop)}
         />
-      )
-    );
+      );
+    }
+    // Other users mark a departure on the passenger list.
+    return canDepart && unmarkedStop && <DepartButton tripId={params.tripId} stop={unmarkedStop} />;
   }
 
   return (

@@ -10,6 +10,11 @@ import { SetupFormScreen } from '../shared/setup-form-screen';
 import { useGetCompanyQuery, useUpdateCompanyMutation } from './company-api';
 import { TicketPreview } from './ticket-preview';
 
+/** "Kuala Lumpur" for `Asia/Kuala_Lumpur`. */
+function formatTimezone(timezone: string): string {
+  return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
 function CompanyForm({ company }: { company: Company }): ReactNode {
   const { t } = useTranslation();
   const [updateCompany] = useUpdateCompanyMutation();
@@ -34,6 +39,7 @@ function CompanyForm({ company }: { company: Company }): ReactNode {
               name="ticketFooter"
               label={t('accounts.company.ticketFooter')}
               hint={t('accounts.company.ticketFooterHint')}
+              multiline
             />
           </Card>
           <SectionHeader title={t('accounts.company.preview')} />
@@ -42,7 +48,7 @@ function CompanyForm({ company }: { company: Company }): ReactNode {
           <Card>
             <AmountRow label={t('session.companyCode')} value={company.code} />
             <AmountRow label={t('accounts.company.currency')} value={company.currency} />
-            <AmountRow label={t('accounts.company.timezone')} value={company.timezone} />
+            <AmountRow label={t('accounts.company.timezone')} value={formatTimezone(company.timezone)} />
           </Card>
         </>
       )}

@@ -7,17 +7,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActor, useHasPermission } from '../../../state/use-actor';
 import { CheckboxRow } from '../../../ui/checkbox-row';
+import { FormPickerField } from '../../../ui/form/form-picker-field';
 import { FormTextField } from '../../../ui/form/form-text-field';
 import { validateWithSchema } from '../../../ui/form/validation';
 import { Card } from '../../../ui/layout';
-import { FormPickerField } from '../shared/form-picker-field';
 import { RecordLoader } from '../shared/record-loader';
 import { SetupFormScreen } from '../shared/setup-form-screen';
 import { SetupStopPickerSheet } from '../stops/setup-stop-picker-sheet';
 import {
   useCreateCounterMutation,
   useDeleteCounterMutation,
-  useEditCounterMutation,
+  useUpdateCounterMutation,
   useGetCounterQuery,
 } from './counters-api';
 
@@ -68,7 +68,7 @@ function CounterFields({ counterId }: { counterId?: string }): ReactNode {
 export function CounterFormScreen({ counter }: { counter?: Counter }): ReactNode {
   const { t } = useTranslation();
   const [createCounter] = useCreateCounterMutation();
-  const [editCounter] = useEditCounterMutation();
+  const [updateCounter] = useUpdateCounterMutation();
   const [deleteCounter] = useDeleteCounterMutation();
   const needsCounter = useActor().counter === null;
   const canManageUsers = useHasPermission('users.manage');
@@ -86,7 +86,7 @@ export function CounterFormScreen({ counter }: { counter?: Counter }): ReactNode
         })
       }
       onSave={(values) =>
-        (counter ? editCounter({ ...values, id: counter.id }) : createCounter(values)).unwrap()
+        (counter ? updateCounter({ ...values, id: counter.id }) : createCounter(values)).unwrap()
       }
       duplicateMessages={{ name: t('network.counters.duplicate') }}
       deletion={

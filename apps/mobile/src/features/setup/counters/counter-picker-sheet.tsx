@@ -3,19 +3,12 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../ui/empty-state';
-import { PickerSheet } from '../../../ui/picker-sheet';
+import { type PickerProps, PickerSheet } from '../../../ui/picker-sheet';
 import { useSearch } from '../../../ui/use-search';
+import { AddRecordButton } from '../shared/add-record-button';
 import { useListCountersInfiniteQuery } from './counters-api';
 
-interface CounterPickerSheetProps {
-  selectedId?: string;
-  /** Shown above the counters, for a choice that is not one of them. */
-  header?: ReactNode;
-  onSelect: (counter: Counter) => unknown;
-  onClose: () => void;
-}
-
-export function CounterPickerSheet(props: CounterPickerSheetProps): ReactNode {
+export function CounterPickerSheet(props: PickerProps<Counter>): ReactNode {
   const { t } = useTranslation();
   const search = useSearch();
   const query = useListCountersInfiniteQuery(search.query);
@@ -28,7 +21,18 @@ export function CounterPickerSheet(props: CounterPickerSheetProps): ReactNode {
       query={query}
       describeItem={(counter) => ({ title: counter.name, subtitle: counter.stopName })}
       emptyState={
-        <EmptyState icon={Store} title={t('network.counters.emptyTitle')} message={t('network.addInSetup')} />
+        <EmptyState
+          icon={Store}
+          title={t('network.counters.emptyTitle')}
+          message={t('network.counters.emptyMessage')}
+          action={
+            <AddRecordButton
+              label={t('network.counters.add')}
+              href="/setup/counters/new"
+              onClose={props.onClose}
+            />
+          }
+        />
       }
     />
   );

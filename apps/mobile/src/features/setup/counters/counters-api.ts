@@ -5,7 +5,7 @@ export const {
   useListCountersInfiniteQuery,
   useGetCounterQuery,
   useCreateCounterMutation,
-  useEditCounterMutation,
+  useUpdateCounterMutation,
   useDeleteCounterMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -20,12 +20,13 @@ export const {
     getCounter: build.query<Counter, string>({
       query: (id) => ({ path: `v1/counters/${id}` }),
       providesTags: ['Setup'],
+      keepUnusedDataFor: 0,
     }),
     createCounter: build.mutation<Counter, CounterSetupInput>({
       query: (body) => ({ method: 'post', path: 'v1/counters', body }),
       invalidatesTags: ['Setup', 'Trips'],
     }),
-    editCounter: build.mutation<Counter, CounterSetupInput & { id: string }>({
+    updateCounter: build.mutation<Counter, CounterSetupInput & { id: string }>({
       query: ({ id, ...body }) => ({ method: 'patch', path: `v1/counters/${id}`, body }),
       invalidatesTags: ['Setup', 'Trips'],
     }),

@@ -8,7 +8,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../ui/button';
 import { Card, Column, Row } from '../../../ui/layout';
-import { OptionRow } from '../../../ui/list-row';
 import { QueryView } from '../../../ui/query-view';
 import { SelectField } from '../../../ui/select-field';
 import { LayoutPickerSheet } from '../layouts/layout-picker-sheet';
@@ -16,7 +15,7 @@ import { useGetRouteQuery } from '../routes/routes-api';
 import { RecordLoader } from '../shared/record-loader';
 import { SetupFormScreen } from '../shared/setup-form-screen';
 import { convertToFareInputs, type FareEdits, formatFareProgress, validateFareEdits } from './fare-edits';
-import { useEditRouteFaresMutation, useGetRouteFaresQuery } from './fares-api';
+import { useUpdateRouteFaresMutation, useGetRouteFaresQuery } from './fares-api';
 import { OriginFares } from './origin-fares';
 import { OriginPickerSheet } from './origin-picker-sheet';
 
@@ -42,11 +41,6 @@ function FareFields({ route }: { route: Route }): ReactNode {
   function changeView(change: () => void): void {
     if (isValid) change();
     else void submitForm();
-  }
-
-  function selectAllLayouts(): void {
-    setLayout(null);
-    closePicker();
   }
 
   return (
@@ -95,13 +89,7 @@ function FareFields({ route }: { route: Route }): ReactNode {
       {openPicker === 'layout' && (
         <LayoutPickerSheet
           selectedId={layout?.id}
-          header={
-            <OptionRow
-              title={t('network.fares.allLayouts')}
-              isSelected={layout === null}
-              onPress={selectAllLayouts}
-            />
-          }
+          clearOption={{ label: t('network.fares.allLayouts'), onSelect: () => setLayout(null) }}
           onSelect={setLayout}
           onClose={closePicker}
         />
@@ -122,7 +110,7 @@ function FareFields({ route }: { route: Route }): ReactNode {
 export function RouteFaresScreen(): ReactNode {
   const { t } = useTranslation();
   const { routeId } = useLocalSearchParams<{ routeId: string }>();
-  const [editRouteFares] = useEditRouteFaresMutation();
+  const [updateRouteFares] = useUpdateRouteFaresMutation();
   return (
     <RecordLoader title={t('network.fares.title')} query={useGetRouteQuery(routeId)}>
       {(route) => (
@@ -131,7 +119,7 @@ export function RouteFaresScreen(): ReactNode {
           subtitle={formatFareProgress(route)}
           initialValues={{}}
           validate={validateFareEdits}
-          onSave={(edits) => editRouteFares({ routeId, fares: convertToFareInputs(edits) }).unwrap()}
+          onSave={(edits) => updateRouteFares({ routeId, fares: convertToFareInputs(edits) }).unwrap()}
         >
           {() => <FareFields route={route} />}
         </SetupFormScreen>

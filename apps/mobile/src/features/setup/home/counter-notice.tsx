@@ -12,10 +12,12 @@ export function CounterNotice(): ReactNode {
   const { t } = useTranslation();
   const { counter } = useActor();
   const canManageSetup = useHasPermission('setup.manage');
+  const canManageUsers = useHasPermission('users.manage');
   const { currentData: summary } = useGetSetupSummaryQuery(undefined, {
     skip: counter !== null || !canManageSetup,
   });
   if (summary === undefined) return null;
+  if (!canManageUsers) return <Notice icon={Store} message={t('errors.COUNTER_REQUIRED')} />;
 
   const href = summary.counterCount === 0 ? '/setup/counters/new' : '/setup/counters';
   return (

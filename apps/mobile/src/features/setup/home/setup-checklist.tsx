@@ -11,10 +11,11 @@ import { Button } from '../../../ui/button';
 import { Icon, IconTile } from '../../../ui/icon';
 import { ListCard, Row } from '../../../ui/layout';
 import { ListRow, SectionHeader } from '../../../ui/list-row';
+import { Notice } from '../../../ui/notice';
 import { Text } from '../../../ui/text';
 import { createStyles, RADII } from '../../../ui/theme';
-import { listSetupSteps, type SetupStep } from './setup-steps';
 import { useGetSetupSummaryQuery } from './setup-summary-api';
+import { type SetupStep, useSetupSteps } from './use-setup-steps';
 
 const MARKER_SIZE = 28;
 
@@ -66,8 +67,10 @@ function StepRow({
 
 /** The steps to a first sale, with a button for the next one. */
 export function SetupChecklist({ summary }: { summary: SetupSummary }): ReactNode {
-  const steps = listSetupSteps(summary);
+  const { t } = useTranslation();
+  const steps = useSetupSteps(summary);
   const nextStep = steps.find((step) => !step.isDone);
+  const nextAction = nextStep?.action;
   return (
     <>
       <ListCard>
@@ -75,19 +78,15 @@ export function SetupChecklist({ summary }: { summary: SetupSummary }): ReactNod
           <StepRow key={step.title} step={step} stepNumber={index + 1} isNext={step === nextStep} />
         ))}
       </ListCard>
-      {nextStep && <Button label={nextStep.action.label} onPress={() => router.push(nextStep.action.href)} />}
+      {nextAction && <Button label={nextAction.label} onPress={() => router.push(nextAction.href)} />}
+      {nextStep && !nextAction && <Notice message={t('network.checklist.askForStaff')} />}
     </>
   );
 }
 
-/** The checklist under a heading. It shows only to a user who manages setup, and only until every step is done. */
-export function UnfinishedSetup(): ReactNode {
+function ChecklistSection({ summary }: { summary: SetupSummary }): ReactNode {
   const { t } = useTranslation();
-  const canManageSetup = useHasPermission('setup.manage');
-  const { currentData: summary } = useGetSetupSummaryQuery(undefined, { skip: !canManageSetup });
-  if (summary === undefined) return null;
-
-  const steps = listSetupSteps(summary);
+  const steps = useSetupSteps(summary);
   const doneCount = steps.filter((step) => step.isDone).length;
   if (doneCount === steps.length) return null;
   return (
@@ -104,6 +103,13 @@ export function UnfinishedSetup(): ReactNode {
       <SetupChecklist summary={summary} />
     </>
   );
+}
+
+/** The checklist under a heading. It shows only to a user who manages setup, and only until every step is done. */
+export function UnfinishedSetup(): ReactNode {
+  const canManageSetup = useHasPermission('setup.manage');
+  const { currentData: summary } = useGetSetupSummaryQuery(undefined, { skip: !canManageSetup });
+  return summary && <ChecklistSection summary={summary} />;
 }
 
 const useStyles = createStyles((colors) => ({

@@ -1,5 +1,5 @@
-import { readBody } from '@bus/test/api-client';
-import { createSignedInUser, createTestCompany } from '@bus/test/factories/companies';
+import { createUserWithPermissions, updateUser } from '@bus/test/factories/accounts';
+import { createTestCompany } from '@bus/test/factories/companies';
 import { createTrip } from '@bus/test/factories/network';
 import { pressButton } from '@bus/test/mobile/actions';
 import { renderApp, setUpScreenTests } from '@bus/test/mobile/render-app';
@@ -27,11 +27,9 @@ test('an agent cannot open setup', async () => {
 
 test('a user who manages only users sees no network links', async () => {
   const company = await createTestCompany();
-  const role = await readBody(
-    company.admin.post('/v1/roles', { name: 'Personnel', permissions: ['users.manage'] }),
-  );
+  const client = await createUserWithPermissions(company, ['users.manage']);
 
-  await renderApp({ client: await createSignedInUser(company, { roleId: role.id }), url: '/setup' });
+  await renderApp({ client, url: '/setup' });
 
   await screen.findByText('Users');
   expect(screen.queryByText('Stops')).toBeNull();
@@ -44,4 +42,28 @@ test('trip search tells an admin without a counter that selling needs one', asyn
   await renderApp({ client: company.admin, url: '/sell' });
 
   expect(await screen.findByText('You need a counter to sell tickets.')).toBeOnTheScreen();
+});
+
+test('the checklist sends a user who cannot add staff to an admin', async () => {
+  const company = await createTestCompany();
+  await createTrip(company);
+  for (const { user } of [company.agent, company.supervisor])
+    await updateUser(company, user, { isActive: false });
+  const client = await createUserWithPermissions(company, ['setup.manage'], { counterId: null });
+
+  await renderApp({ client, url: '/setup' });
+
+  expect(await screen.findByText('Ask an admin to give someone a counter.')).toBeOnTheScreen();
+});
+
+test('trip search sends a user who cannot take a counter to an admin', async () => {
+  const company = await createTestCompany();
+  await createTrip(company);
+  const client = await createUserWithPermissions(company, ['setup.manage', 'tickets.sell'], {
+    counterId: null,
+  });
+
+  await renderApp({ client, url: '/sell' });
+
+  expect(await screen.findByText(/An admin can assign one to your account/)).toBeOnTheScreen();
 });

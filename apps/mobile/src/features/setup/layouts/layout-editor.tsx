@@ -3,6 +3,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceGroup } from '../../../ui/choice-group';
+import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { Field } from '../../../ui/field';
 import { Card, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
@@ -20,6 +21,7 @@ import {
   type LayoutGrid,
   NUMBERINGS,
   numberSeats,
+  type Preset,
   PRESETS,
   removeColumn,
   removeRow,
@@ -31,19 +33,47 @@ interface LayoutEditorProps {
   onChange: (grid: LayoutGrid) => void;
 }
 
+/** Asks before a preset replaces cells or seat numbers that were edited. */
+function PresetField({ grid, onChange }: LayoutEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const [presetToConfirm, setPresetToConfirm] = useState<Preset | null>(null);
+  const currentPreset = findPreset(grid);
+  const numbering = findNumbering(grid);
+  const hasEdits = currentPreset === null || numbering === null;
+
+  function applyPreset(preset: Preset): void {
+    setPresetToConfirm(null);
+    onChange(createPresetGrid(preset, grid.rowCount, numbering ?? 'byRow'));
+  }
+
+  return (
+    <Field label={t('network.layouts.preset')}>
+      <ChoiceGroup
+        label={t('network.layouts.preset')}
+        choices={PRESETS.map((value) => ({ value, label: t(`network.layouts.presets.${value}`) }))}
+        value={currentPreset}
+        onChange={hasEdits ? setPresetToConfirm : applyPreset}
+      />
+      {presetToConfirm !== null && (
+        <ConfirmSheet
+          title={t('network.layouts.resetTitle')}
+          message={t('network.layouts.resetMessage')}
+          confirmLabel={t('network.layouts.reset')}
+          cancelLabel={t('common.discard.cancel')}
+          onConfirm={() => applyPreset(presetToConfirm)}
+          onClose={() => setPresetToConfirm(null)}
+        />
+      )}
+    </Field>
+  );
+}
+
 function GridControls({ grid, onChange }: LayoutEditorProps): ReactNode {
   const { t } = useTranslation();
   const numbering = findNumbering(grid);
   return (
     <Card>
-      <Field label={t('network.layouts.preset')}>
-        <ChoiceGroup
-          label={t('network.layouts.preset')}
-          choices={PRESETS.map((value) => ({ value, label: t(`network.layouts.presets.${value}`) }))}
-          value={findPreset(grid)}
-          onChange={(preset) => onChange(createPresetGrid(preset, grid.rowCount, numbering ?? 'byRow'))}
-        />
-      </Field>
+      <PresetField grid={grid} onChange={onChange} />
       <Row>
         <Stepper
           label={t('network.layouts.rows')}

@@ -58,3 +58,15 @@ test('removing a sold seat names its trip', async () => {
 
   expect(await screen.findByText('Trip · Tomorrow 09:41')).toBeOnTheScreen();
 });
+
+test('a preset asks before it replaces edited cells', async () => {
+  await renderNewLayout();
+  await pressButton('Seat A1');
+  await pressControl('radio', 'Aisle');
+  await pressButton('Done');
+  await screen.findByText('39 seats');
+
+  await pressControl('radio', '2+1');
+
+  expect(await screen.findByText('Start again?')).toBeOnTheScreen();
+});

@@ -16,7 +16,7 @@ import { createPresetGrid, type LayoutGrid } from './layout-grid';
 import {
   useCreateLayoutMutation,
   useDeleteLayoutMutation,
-  useEditLayoutMutation,
+  useUpdateLayoutMutation,
   useGetLayoutQuery,
 } from './layouts-api';
 
@@ -52,7 +52,7 @@ function LayoutFields(): ReactNode {
 export function LayoutFormScreen({ layout }: { layout?: CoachLayout }): ReactNode {
   const { t } = useTranslation();
   const [createLayout] = useCreateLayoutMutation();
-  const [editLayout] = useEditLayoutMutation();
+  const [updateLayout] = useUpdateLayoutMutation();
   const [deleteLayout] = useDeleteLayoutMutation();
 
   function validateLayout({ name, grid }: LayoutValues): FormikErrors<LayoutValues> {
@@ -62,7 +62,7 @@ export function LayoutFormScreen({ layout }: { layout?: CoachLayout }): ReactNod
 
   function saveLayout({ name, grid }: LayoutValues): Promise<CoachLayout> {
     const input = { ...grid, name };
-    return (layout ? editLayout({ ...input, id: layout.id }) : createLayout(input)).unwrap();
+    return (layout ? updateLayout({ ...input, id: layout.id }) : createLayout(input)).unwrap();
   }
 
   return (

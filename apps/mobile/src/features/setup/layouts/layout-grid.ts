@@ -3,7 +3,7 @@ import { type CoachLayout, type LayoutCell, listSeatNumbers } from '@bus/contrac
 export type LayoutGrid = Pick<CoachLayout, 'rowCount' | 'columnCount' | 'cells'>;
 
 export const PRESETS = ['twoPlusTwo', 'twoPlusOne', 'fiveSeatBackRow'] as const;
-type Preset = (typeof PRESETS)[number];
+export type Preset = (typeof PRESETS)[number];
 
 export const NUMBERINGS = ['byRow', 'sequential'] as const;
 type Numbering = (typeof NUMBERINGS)[number];

@@ -3,19 +3,12 @@ import Armchair from 'lucide-react-native/icons/armchair';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../ui/empty-state';
-import { PickerSheet } from '../../../ui/picker-sheet';
+import { type PickerProps, PickerSheet } from '../../../ui/picker-sheet';
 import { useSearch } from '../../../ui/use-search';
+import { AddRecordButton } from '../shared/add-record-button';
 import { useListLayoutsInfiniteQuery } from './layouts-api';
 
-interface LayoutPickerSheetProps {
-  selectedId?: string;
-  /** Shown above the layouts, for a choice that is not one of them. */
-  header?: ReactNode;
-  onSelect: (layout: CoachLayout) => unknown;
-  onClose: () => void;
-}
-
-export function LayoutPickerSheet(props: LayoutPickerSheetProps): ReactNode {
+export function LayoutPickerSheet(props: PickerProps<CoachLayout>): ReactNode {
   const { t } = useTranslation();
   const search = useSearch();
   const query = useListLayoutsInfiniteQuery(search.query);
@@ -34,7 +27,14 @@ export function LayoutPickerSheet(props: LayoutPickerSheetProps): ReactNode {
         <EmptyState
           icon={Armchair}
           title={t('network.layouts.emptyTitle')}
-          message={t('network.addInSetup')}
+          message={t('network.layouts.emptyMessage')}
+          action={
+            <AddRecordButton
+              label={t('network.layouts.add')}
+              href="/setup/layouts/new"
+              onClose={props.onClose}
+            />
+          }
         />
       }
     />

@@ -5,7 +5,7 @@ export const {
   useListLayoutsInfiniteQuery,
   useGetLayoutQuery,
   useCreateLayoutMutation,
-  useEditLayoutMutation,
+  useUpdateLayoutMutation,
   useDeleteLayoutMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -20,12 +20,13 @@ export const {
     getLayout: build.query<CoachLayout, string>({
       query: (id) => ({ path: `v1/coach-layouts/${id}` }),
       providesTags: ['Setup'],
+      keepUnusedDataFor: 0,
     }),
     createLayout: build.mutation<CoachLayout, CoachLayoutInput>({
       query: (body) => ({ method: 'post', path: 'v1/coach-layouts', body }),
       invalidatesTags: ['Setup'],
     }),
-    editLayout: build.mutation<CoachLayout, CoachLayoutInput & { id: string }>({
+    updateLayout: build.mutation<CoachLayout, CoachLayoutInput & { id: string }>({
       query: ({ id, ...body }) => ({ method: 'patch', path: `v1/coach-layouts/${id}`, body }),
       invalidatesTags: ['Setup', 'Trips'],
     }),

@@ -1,18 +1,12 @@
 import type { Role } from '@bus/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PickerSheet } from '../../../ui/picker-sheet';
+import { type PickerProps, PickerSheet } from '../../../ui/picker-sheet';
 import { useSearch } from '../../../ui/use-search';
 import { describeRole } from './describe-role';
 import { useListRolesInfiniteQuery } from './roles-api';
 
-interface RolePickerSheetProps {
-  selectedId?: string;
-  onSelect: (role: Role) => unknown;
-  onClose: () => void;
-}
-
-export function RolePickerSheet(props: RolePickerSheetProps): ReactNode {
+export function RolePickerSheet(props: PickerProps<Role>): ReactNode {
   const { t } = useTranslation();
   const search = useSearch();
   const query = useListRolesInfiniteQuery({ query: search.query });

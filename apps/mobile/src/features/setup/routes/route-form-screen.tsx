@@ -2,6 +2,7 @@ import type { Route } from '@bus/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useField } from 'formik';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,7 @@ import { convertToRouteInput, type RouteValues, suggestRouteName, validateRoute 
 import {
   useCreateRouteMutation,
   useDeleteRouteMutation,
-  useEditRouteMutation,
+  useUpdateRouteMutation,
   useGetRouteQuery,
 } from './routes-api';
 
@@ -116,7 +117,7 @@ export function ReturnRouteScreen(): ReactNode {
 export function EditRouteScreen(): ReactNode {
   const { t } = useTranslation();
   const { routeId } = useLocalSearchParams<{ routeId: string }>();
-  const [editRoute] = useEditRouteMutation();
+  const [updateRoute] = useUpdateRouteMutation();
   const [deleteRoute] = useDeleteRouteMutation();
   return (
     <RecordLoader title={t('network.routes.editTitle')} query={useGetRouteQuery(routeId)}>
@@ -125,7 +126,7 @@ export function EditRouteScreen(): ReactNode {
           title={t('network.routes.editTitle')}
           initialValues={{ name, stops }}
           validate={validateRoute}
-          onSave={(values) => editRoute({ ...convertToRouteInput(values), id: routeId }).unwrap()}
+          onSave={(values) => updateRoute({ ...convertToRouteInput(values), id: routeId }).unwrap()}
           duplicateMessages={{ name: t('network.routes.duplicate') }}
           deletion={{
             label: t('network.routes.delete'),
@@ -139,12 +140,20 @@ export function EditRouteScreen(): ReactNode {
               <Notice tone="primary" icon={Info} message={t('network.routes.editNotice')} />
               <RouteFields />
               {!dirty && (
-                <Button
-                  variant="tinted"
-                  icon={ArrowLeftRight}
-                  label={t('network.routes.createReturn')}
-                  onPress={() => router.push(`/setup/routes/${routeId}/return`)}
-                />
+                <>
+                  <Button
+                    variant="tinted"
+                    icon={Banknote}
+                    label={t('network.checklist.setFares')}
+                    onPress={() => router.push(`/setup/routes/${routeId}/fares`)}
+                  />
+                  <Button
+                    variant="tinted"
+                    icon={ArrowLeftRight}
+                    label={t('network.routes.createReturn')}
+                    onPress={() => router.push(`/setup/routes/${routeId}/return`)}
+                  />
+                </>
               )}
             </>
           )}

@@ -3,18 +3,13 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../ui/empty-state';
-import { PickerSheet } from '../../../ui/picker-sheet';
+import { type PickerProps, PickerSheet } from '../../../ui/picker-sheet';
 import { useSearch } from '../../../ui/use-search';
+import { AddRecordButton } from '../shared/add-record-button';
 import { formatRouteSummary } from './route-stops';
 import { useListRoutesInfiniteQuery } from './routes-api';
 
-interface RoutePickerSheetProps {
-  selectedId?: string;
-  onSelect: (route: Route) => unknown;
-  onClose: () => void;
-}
-
-export function RoutePickerSheet(props: RoutePickerSheetProps): ReactNode {
+export function RoutePickerSheet(props: PickerProps<Route>): ReactNode {
   const { t } = useTranslation();
   const search = useSearch();
   const query = useListRoutesInfiniteQuery(search.query);
@@ -30,7 +25,14 @@ export function RoutePickerSheet(props: RoutePickerSheetProps): ReactNode {
         <EmptyState
           icon={RouteIcon}
           title={t('network.routes.emptyTitle')}
-          message={t('network.addInSetup')}
+          message={t('network.routes.emptyMessage')}
+          action={
+            <AddRecordButton
+              label={t('network.routes.add')}
+              href="/setup/routes/new"
+              onClose={props.onClose}
+            />
+          }
         />
       }
     />

@@ -5,7 +5,7 @@ export const {
   useListRoutesInfiniteQuery,
   useGetRouteQuery,
   useCreateRouteMutation,
-  useEditRouteMutation,
+  useUpdateRouteMutation,
   useDeleteRouteMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -20,12 +20,13 @@ export const {
     getRoute: build.query<Route, string>({
       query: (id) => ({ path: `v1/routes/${id}` }),
       providesTags: ['Setup'],
+      keepUnusedDataFor: 0,
     }),
     createRoute: build.mutation<Route, NewRouteInput>({
       query: (body) => ({ method: 'post', path: 'v1/routes', body }),
       invalidatesTags: ['Setup'],
     }),
-    editRoute: build.mutation<Route, RouteInput & { id: string }>({
+    updateRoute: build.mutation<Route, RouteInput & { id: string }>({
       query: ({ id, ...body }) => ({ method: 'patch', path: `v1/routes/${id}`, body }),
       invalidatesTags: ['Setup', 'Trips'],
     }),

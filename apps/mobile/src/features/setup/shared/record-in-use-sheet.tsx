@@ -1,4 +1,5 @@
 import { type RecordInUseDetails, recordInUseDetailsSchema, type BlockingRecord } from '@bus/contract';
+import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import BusFront from 'lucide-react-native/icons/bus-front';
@@ -9,12 +10,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { convertToApiError } from '../../../api/api-error';
 import { formatDateTime } from '../../../i18n/format';
+import { useHasPermission } from '../../../state/use-actor';
 import { useToday } from '../../../state/use-server-time';
 import { Button } from '../../../ui/button';
 import { IconTile } from '../../../ui/icon';
-import { Column, Row } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/theme';
 
 const ICON_BY_RECORD_TYPE: Record<BlockingRecord['type'], LucideIcon> = {
   counter: Store,
@@ -30,20 +34,31 @@ export function parseRecordInUse(error: unknown): RecordInUseDetails | undefined
   return code === 'RECORD_IN_USE' ? recordInUseDetailsSchema.safeParse(details).data : undefined;
 }
 
-function RecordRow({ record: { type, name, departAt } }: { record: BlockingRecord }): ReactNode {
+function getRecordPath({ type, id }: BlockingRecord, reason: RecordInUseDetails['reason']): string {
+  const pathByType: Record<BlockingRecord['type'], string> = {
+    counter: `/setup/counters/${id}`,
+    fare: '/setup/fares',
+    route: `/setup/routes/${id}`,
+    // A trip with tickets is delayed, cancelled or given another coach on its departure screen.
+    trip: reason === 'seatsTaken' ? `/trips/${id}` : `/setup/trips/${id}`,
+    user: `/setup/users/${id}`,
+  };
+  return pathByType[type];
+}
+
+function RecordRow({ record, onPress }: { record: BlockingRecord; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const { type, name, departAt } = record;
+  const canOpen = useHasPermission(type === 'user' ? 'users.manage' : 'setup.manage');
   const typeName = t(`setup.inUse.types.${type}`);
   return (
-    <Row gap="md">
-      <IconTile icon={ICON_BY_RECORD_TYPE[type]} tone="warning" />
-      <Column isFlexible>
-        <Text variant="bodyStrong">{name}</Text>
-        <Text variant="caption" color="secondaryText">
-          {departAt === undefined ? typeName : `${typeName} · ${formatDateTime(departAt, today)}`}
-        </Text>
-      </Column>
-    </Row>
+    <ListRow
+      leading={<IconTile icon={ICON_BY_RECORD_TYPE[type]} tone="warning" />}
+      title={name}
+      subtitle={departAt === undefined ? typeName : `${typeName} · ${formatDateTime(departAt, today)}`}
+      onPress={canOpen ? onPress : undefined}
+    />
   );
 }
 
@@ -52,9 +67,15 @@ interface RecordInUseSheetProps {
   onClose: () => void;
 }
 
-/** Names the records because of which the server refused a change or a deletion. */
+/** Names and opens the records because of which the server refused a change or a deletion. */
 export function RecordInUseSheet({ details, onClose }: RecordInUseSheetProps): ReactNode {
   const { t } = useTranslation();
+
+  function openRecord(record: BlockingRecord): void {
+    onClose();
+    router.push(getRecordPath(record, details.reason));
+  }
+
   return (
     <Sheet
       title={t(`setup.inUse.${details.reason}.title`)}
@@ -64,9 +85,11 @@ export function RecordInUseSheet({ details, onClose }: RecordInUseSheetProps): R
       <Text role="alert" color="secondaryText">
         {t(`setup.inUse.${details.reason}.message`)}
       </Text>
-      {details.records.map((record) => (
-        <RecordRow key={record.id} record={record} />
-      ))}
+      <Column style={{ marginHorizontal: -SPACING.lg }}>
+        {details.records.map((record) => (
+          <RecordRow key={record.id} record={record} onPress={() => openRecord(record)} />
+        ))}
+      </Column>
       {details.hasMoreRecords && (
         <Text variant="detail" color="secondaryText">
           {t('setup.inUse.more')}

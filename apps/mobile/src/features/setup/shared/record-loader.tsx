@@ -1,9 +1,30 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column } from '../../../ui/layout';
 import { QueryFallback, type QueryState } from '../../../ui/query-view';
 import { Screen, ScreenContent } from '../../../ui/screen';
+import { Skeleton } from '../../../ui/skeleton';
+import { MIN_TOUCH_SIZE } from '../../../ui/theme';
+
+const SKELETON_FIELD_COUNT = 3;
+
+function FormSkeleton(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card gap="lg" accessible role="progressbar" aria-label={t('common.loading')}>
+      {Array.from({ length: SKELETON_FIELD_COUNT }, (_, index) => (
+        <Column key={index} gap="sm">
+          <Skeleton width="30%" height={12} />
+          <Skeleton height={MIN_TOUCH_SIZE} />
+        </Column>
+      ))}
+    </Card>
+  );
+}
 
 interface RecordLoaderProps<Data> {
   title: string;
+  /** A form reads its initial values once, so the endpoint of an edited record sets `keepUnusedDataFor: 0`. */
   query: QueryState<Data>;
   /** Renders the whole screen once the record has loaded. */
   children: (record: Data) => ReactNode;
@@ -15,7 +36,7 @@ export function RecordLoader<Data>({ title, query, children }: RecordLoaderProps
   return (
     <Screen title={title}>
       <ScreenContent>
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<FormSkeleton />} />
       </ScreenContent>
     </Screen>
   );

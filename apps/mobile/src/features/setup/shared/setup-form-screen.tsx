@@ -4,54 +4,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { convertToApiError } from '../../../api/api-error';
 import { Button } from '../../../ui/button';
-import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { Form } from '../../../ui/form/form';
-import { useDiscardGuard } from '../../../ui/form/use-discard-guard';
+import { useFormGuard } from '../../../ui/form/use-form-guard';
 import { goBack } from '../../../ui/navigation';
 import { ErrorNotice } from '../../../ui/notice';
 import { Screen, ScreenContent } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
 import { showSuccessToast } from '../../../ui/toast';
+import { DeleteSheet, type Deletion } from './delete-sheet';
 import { parseRecordInUse, RecordInUseSheet } from './record-in-use-sheet';
-
-interface Deletion {
-  /** The button at the end of the form, such as "Delete stop". */
-  label: string;
-  /** The confirmation's question. */
-  title: string;
-  /** The consequence of deleting. */
-  message: string;
-  /** Rejects if the server refuses, as a mutation's `unwrap()` does. */
-  onDelete: () => Promise<unknown>;
-}
-
-interface DeleteSheetProps {
-  deletion: Deletion;
-  onDeleted: () => void;
-  onClose: () => void;
-}
-
-function DeleteSheet({ deletion, onDeleted, onClose }: DeleteSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const [request, setRequest] = useState<{ isLoading: boolean; error?: unknown }>({ isLoading: false });
-
-  async function deleteRecord(): Promise<void> {
-    setRequest({ isLoading: true });
-    await deletion.onDelete().then(onDeleted, (error: unknown) => setRequest({ isLoading: false, error }));
-  }
-
-  const recordInUse = parseRecordInUse(request.error);
-  if (recordInUse) return <RecordInUseSheet details={recordInUse} onClose={onClose} />;
-  return (
-    <ConfirmSheet
-      title={deletion.title}
-      message={deletion.message}
-      confirmLabel={t('common.delete')}
-      mutation={request}
-      onConfirm={deleteRecord}
-      onClose={onClose}
-    />
-  );
-}
 
 interface SetupFormScreenProps<Values, Result> {
   title: string;
@@ -89,7 +50,7 @@ export function SetupFormScreen<Values extends FormikValues, Result>({
   const [saveError, setSaveError] = useState<unknown>();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const formik = useFormik<Values>({ initialValues, validate, onSubmit: saveRecord });
-  const { discardSheet, allowLeaving } = useDiscardGuard(formik.dirty);
+  const { discardSheet, allowLeaving } = useFormGuard(formik);
   const recordInUse = parseRecordInUse(saveError);
 
   async function saveRecord(values: Values): Promise<void> {
@@ -126,6 +87,11 @@ export function SetupFormScreen<Values extends FormikValues, Result>({
       footer={
         <>
           {recordInUse === undefined && <ErrorNotice error={saveError} />}
+          {formik.submitCount > 0 && !formik.isValid && (
+            <Text variant="caption" color="danger" align="center">
+              {t('setup.invalid')}
+            </Text>
+          )}
           <Button label={t('common.save')} isLoading={formik.isSubmitting} onPress={formik.submitForm} />
         </>
       }

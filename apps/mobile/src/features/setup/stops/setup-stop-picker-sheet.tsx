@@ -6,20 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { ErrorNotice } from '../../../ui/notice';
-import { PickerSheet } from '../../../ui/picker-sheet';
+import { type PickerProps, PickerSheet } from '../../../ui/picker-sheet';
 import { useSearch } from '../../../ui/use-search';
 import { useListStopsInfiniteQuery } from '../../trip-search/trip-search-api';
 import { useCreateStopMutation } from './stops-api';
 
-interface SetupStopPickerSheetProps {
-  title: string;
-  selectedId?: string;
-  onSelect: (stop: Stop) => unknown;
-  onClose: () => void;
-}
-
 /** Picks a stop, or creates one with the name that was searched for. */
-export function SetupStopPickerSheet(props: SetupStopPickerSheetProps): ReactNode {
+export function SetupStopPickerSheet(props: PickerProps<Stop> & { title: string }): ReactNode {
   const { t } = useTranslation();
   const search = useSearch();
   const query = useListStopsInfiniteQuery({ query: search.query });

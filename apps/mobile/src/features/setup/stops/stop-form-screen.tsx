@@ -12,7 +12,7 @@ import { SetupFormScreen } from '../shared/setup-form-screen';
 import {
   useCreateStopMutation,
   useDeleteStopMutation,
-  useEditStopMutation,
+  useUpdateStopMutation,
   useGetStopQuery,
 } from './stops-api';
 
@@ -21,14 +21,14 @@ const NEW_STOP: StopInput = { name: '', isBoardingPoint: true, isDroppingPoint: 
 export function StopFormScreen({ stop }: { stop?: Stop }): ReactNode {
   const { t } = useTranslation();
   const [createStop] = useCreateStopMutation();
-  const [editStop] = useEditStopMutation();
+  const [updateStop] = useUpdateStopMutation();
   const [deleteStop] = useDeleteStopMutation();
   return (
     <SetupFormScreen<StopInput, Stop>
       title={t(stop ? 'network.stops.editTitle' : 'network.stops.newTitle')}
       initialValues={stop ?? NEW_STOP}
       validate={(values) => validateWithSchema(stopInputSchema, values, { name: t('network.nameError') })}
-      onSave={(values) => (stop ? editStop({ ...values, id: stop.id }) : createStop(values)).unwrap()}
+      onSave={(values) => (stop ? updateStop({ ...values, id: stop.id }) : createStop(values)).unwrap()}
       duplicateMessages={{ name: t('network.stops.duplicate') }}
       deletion={
         stop && {

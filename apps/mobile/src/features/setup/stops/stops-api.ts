@@ -1,18 +1,19 @@
 import type { Stop, StopInput } from '@bus/contract';
 import { api } from '../../../api/api';
 
-export const { useGetStopQuery, useCreateStopMutation, useEditStopMutation, useDeleteStopMutation } =
+export const { useGetStopQuery, useCreateStopMutation, useUpdateStopMutation, useDeleteStopMutation } =
   api.injectEndpoints({
     endpoints: (build) => ({
       getStop: build.query<Stop, string>({
         query: (id) => ({ path: `v1/stops/${id}` }),
         providesTags: ['Setup'],
+        keepUnusedDataFor: 0,
       }),
       createStop: build.mutation<Stop, StopInput>({
         query: (body) => ({ method: 'post', path: 'v1/stops', body }),
         invalidatesTags: ['Setup'],
       }),
-      editStop: build.mutation<Stop, StopInput & { id: string }>({
+      updateStop: build.mutation<Stop, StopInput & { id: string }>({
         query: ({ id, ...body }) => ({ method: 'patch', path: `v1/stops/${id}`, body }),
         invalidatesTags: ['Setup', 'Trips'],
       }),

@@ -1,3 +1,4 @@
+import { readBody } from '@bus/test/api-client';
 import { createTestCompany } from '@bus/test/factories/companies';
 import { createStop } from '@bus/test/factories/network';
 import { fillField, pressButton, pressControl } from '@bus/test/mobile/actions';
@@ -9,9 +10,10 @@ setUpScreenTests();
 
 async function renderStops() {
   const company = await createTestCompany();
-  await createStop(company, { name: 'Feni' });
+  const stop = await createStop(company, { name: 'Feni' });
   await renderApp({ client: company.admin, url: '/setup/stops' });
   await screen.findByText('Feni');
+  return { company, stop };
 }
 
 test('search narrows the list', async () => {
@@ -72,4 +74,27 @@ test('leaving an edited form asks first', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
+test('a record that blocks a deletion opens from the refusal', async () => {
+  await renderStops();
+  await pressButton(/^Cumilla/);
+  await pressButton('Delete stop');
+  await pressButton('Delete');
+
+  await pressButton(/^Dhaka – Chattogram/);
+
+  expect(await screen.findByLabelText('Route name')).toHaveDisplayValue('Dhaka – Chattogram');
+});
+
+test("a reopened form shows another admin's change", async () => {
+  const { company, stop } = await renderStops();
+  await pressButton(/^Feni/);
+  await screen.findByLabelText('Stop name');
+  await pressButton('Back');
+  await readBody(company.admin.patch(`/v1/stops/${stop.id}`, { name: 'Feni Mohipal' }));
+
+  await pressButton(/^Feni/);
+
+  expect(await screen.findByLabelText('Stop name')).toHaveDisplayValue('Feni Mohipal');
 });

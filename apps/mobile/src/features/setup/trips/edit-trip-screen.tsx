@@ -11,14 +11,14 @@ import { RecordLoader } from '../shared/record-loader';
 import { SetupFormScreen } from '../shared/setup-form-screen';
 import { TripFields } from './trip-fields';
 import { convertToTripValues, getTripChanges, validateTrip } from './trip-values';
-import { useDeleteTripsMutation, useEditTripsMutation, useGetScheduledTripQuery } from './trips-api';
+import { useDeleteTripsMutation, useUpdateTripsMutation, useGetScheduledTripQuery } from './trips-api';
 
 const SCOPES: TripScope[] = ['trip', 'restOfSeries'];
 
 function EditTripForm({ trip }: { trip: ScheduledTrip }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const [editTrips] = useEditTripsMutation();
+  const [updateTrips] = useUpdateTripsMutation();
   const [deleteTrips] = useDeleteTripsMutation();
   const [initialValues] = useState(() => convertToTripValues(trip));
   const [scope, setScope] = useState<TripScope>('trip');
@@ -30,7 +30,9 @@ function EditTripForm({ trip }: { trip: ScheduledTrip }): ReactNode {
       subtitle={formatDateTime(trip.departAt, today)}
       initialValues={initialValues}
       validate={validateTrip}
-      onSave={(values) => editTrips({ id, scope, ...getTripChanges(initialValues, values, scope) }).unwrap()}
+      onSave={(values) =>
+        updateTrips({ id, scope, ...getTripChanges(initialValues, values, scope) }).unwrap()
+      }
       onSaved={({ departAt }) => router.dismissTo(`/setup/trips?date=${getTimestampDate(departAt)}`)}
       invalidMessages={{ time: t('network.trips.timePassed') }}
       deletion={{

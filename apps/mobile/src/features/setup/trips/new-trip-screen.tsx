@@ -1,5 +1,5 @@
-import { addDays, type CoachLayout, type Page, type Route, type TripSeries } from '@bus/contract';
-import { router } from 'expo-router';
+import { addDays, type CoachLayout, type Route, type TripSeries } from '@bus/contract';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +7,10 @@ import { CheckboxRow } from '../../../ui/checkbox-row';
 import { Chip } from '../../../ui/choice-group';
 import { Field } from '../../../ui/field';
 import { Card, Row } from '../../../ui/layout';
+import { goBack } from '../../../ui/navigation';
 import { useListLayoutsInfiniteQuery } from '../layouts/layouts-api';
 import { useListRoutesInfiniteQuery } from '../routes/routes-api';
+import { findOnlyItem } from '../shared/find-only-item';
 import { RecordLoader } from '../shared/record-loader';
 import { SetupFormScreen } from '../shared/setup-form-screen';
 import { FormDateField, TripFields } from './trip-fields';
@@ -73,6 +75,7 @@ function RepeatFields(): ReactNode {
 function NewTripForm({ route, layout }: { route?: Route; layout?: CoachLayout }): ReactNode {
   const { t } = useTranslation();
   const date = useDateParam();
+  const isOpenedFromList = useLocalSearchParams().date !== undefined;
   const [createTripSeries] = useCreateTripSeriesMutation();
   return (
     <SetupFormScreen<NewTripValues, TripSeries>
@@ -91,7 +94,9 @@ function NewTripForm({ route, layout }: { route?: Route; layout?: CoachLayout })
       }}
       validate={validateNewTrip}
       onSave={(values) => createTripSeries(convertToSeriesInput(values)).unwrap()}
-      onSaved={(series) => router.dismissTo(`/setup/trips?date=${series.firstDate}`)}
+      onSaved={
+        isOpenedFromList ? (series) => router.dismissTo(`/setup/trips?date=${series.firstDate}`) : goBack
+      }
       duplicateMessages={{ coachNumber: t('network.trips.duplicate') }}
       invalidMessages={{ time: t('network.trips.timePassed') }}
     >
@@ -103,10 +108,6 @@ function NewTripForm({ route, layout }: { route?: Route; layout?: CoachLayout })
       )}
     </SetupFormScreen>
   );
-}
-
-function findOnlyItem<Item>({ pages: [firstPage] }: { pages: Page<Item>[] }): Item | undefined {
-  return firstPage?.items.length === 1 ? firstPage.items[0] : undefined;
 }
 
 /** Preselects the company's only route and only coach layout. */

@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../../i18n/format';
 import { useToday } from '../../../state/use-server-time';
 import { CalendarSheet } from '../../../ui/calendar-sheet';
+import { FormPickerField } from '../../../ui/form/form-picker-field';
 import { FormTextField } from '../../../ui/form/form-text-field';
 import { Card, Column, Row } from '../../../ui/layout';
 import { TimePickerSheet } from '../../../ui/time-picker-sheet';
 import { LayoutPickerSheet } from '../layouts/layout-picker-sheet';
 import { RoutePickerSheet } from '../routes/route-picker-sheet';
 import { useGetRouteQuery } from '../routes/routes-api';
-import { FormPickerField } from '../shared/form-picker-field';
 import type { TripValues } from './trip-values';
 
 const DEFAULT_TIME = '08:00';

@@ -18,7 +18,7 @@ export const {
   useListScheduledTripsInfiniteQuery,
   useGetScheduledTripQuery,
   useCreateTripSeriesMutation,
-  useEditTripsMutation,
+  useUpdateTripsMutation,
   useDeleteTripsMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -37,12 +37,13 @@ export const {
     getScheduledTrip: build.query<ScheduledTrip, string>({
       query: (id) => ({ path: `v1/trips/${id}/schedule` }),
       providesTags: ['Setup', 'Trips'],
+      keepUnusedDataFor: 0,
     }),
     createTripSeries: build.mutation<TripSeries, TripSeriesInput>({
       query: (body) => ({ method: 'post', path: 'v1/trip-series', body }),
       invalidatesTags: ['Setup', 'Trips'],
     }),
-    editTrips: build.mutation<Trip, TripSelection & TripChanges>({
+    updateTrips: build.mutation<Trip, TripSelection & TripChanges>({
       query: ({ id, scope, ...body }) => ({
         method: 'patch',
         path: `v1/trips/${id}`,

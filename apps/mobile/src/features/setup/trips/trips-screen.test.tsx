@@ -1,4 +1,4 @@
-import { createTestCompany } from '@bus/test/factories/companies';
+import { createEmptyCompany, createTestCompany } from '@bus/test/factories/companies';
 import { createTripSeries, listItems } from '@bus/test/factories/network';
 import { fillField, pressButton, pressControl } from '@bus/test/mobile/actions';
 import { renderApp, setUpScreenTests } from '@bus/test/mobile/render-app';
@@ -92,4 +92,24 @@ test('the rest of a series can be deleted', async () => {
   await screen.findByText('Deleted');
 
   expect(await listItems(company, '/v1/trips')).toHaveLength(1);
+});
+
+test('an invalid form says so beside Save', async () => {
+  await renderNewTrip();
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Not saved. Check what is marked in red.')).toBeOnTheScreen();
+});
+
+test('the form keeps its input while a missing coach layout is added', async () => {
+  await renderApp({ client: (await createEmptyCompany()).admin, url: '/setup/trips/new' });
+  await fillField('Coach number', '214');
+  await pressButton('Coach layout: Choose');
+
+  await pressButton('Add a coach layout');
+  await fillField('Coach type', 'AC');
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText('Coach number')).toHaveDisplayValue('214');
 });

@@ -1,40 +1,27 @@
-import { getTimestampTime, type ScheduledTrip, type TripStatus } from '@bus/contract';
+import { getTimestampTime, type ScheduledTrip } from '@bus/contract';
 import { router } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
-import Ban from 'lucide-react-native/icons/ban';
 import BusFront from 'lucide-react-native/icons/bus-front';
-import Check from 'lucide-react-native/icons/check';
-import DoorOpen from 'lucide-react-native/icons/door-open';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatCoach, formatDate } from '../../../i18n/format';
-import { Badge } from '../../../ui/badge';
 import { DateStrip } from '../../../ui/date-strip';
 import { EmptyState } from '../../../ui/empty-state';
 import { Icon } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
-import type { Tone } from '../../../ui/theme';
 import { useSearch } from '../../../ui/use-search';
+import { DepartureStatusBadge } from '../../departures/departure-status';
 import { SetupListScreen } from '../shared/setup-list-screen';
 import { useListScheduledTripsInfiniteQuery } from './trips-api';
 import { useDateParam } from './use-date-param';
-
-const STATUS_STYLES: Record<Exclude<TripStatus, 'scheduled'>, { tone: Tone; icon: LucideIcon }> = {
-  boarding: { tone: 'success', icon: DoorOpen },
-  departed: { tone: 'neutral', icon: Check },
-  cancelled: { tone: 'danger', icon: Ban },
-};
 
 function TripRow({ trip }: { trip: ScheduledTrip }): ReactNode {
   const { t } = useTranslation();
 
   function renderTrailing(): ReactNode {
-    if (trip.status !== 'scheduled') {
-      return <Badge {...STATUS_STYLES[trip.status]} label={t(`network.trips.statuses.${trip.status}`)} />;
-    }
+    if (trip.status !== 'scheduled') return <DepartureStatusBadge status={trip.status} delayMinutes={0} />;
     if (trip.laterTripCount === 0) return undefined;
     return (
       <View role="img" aria-label={t('network.trips.repeats')}>

@@ -6,14 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { FormAmountField } from '../../../ui/form/form-amount-field';
 import { FormPasswordField } from '../../../ui/form/form-password-field';
 import { FormPercentField } from '../../../ui/form/form-percent-field';
+import { FormPickerField } from '../../../ui/form/form-picker-field';
 import { FormTextField } from '../../../ui/form/form-text-field';
 import { Card } from '../../../ui/layout';
-import { OptionRow } from '../../../ui/list-row';
 import { Notice } from '../../../ui/notice';
 import { formatRoleName } from '../../session/format-role-name';
 import { CounterPickerSheet } from '../counters/counter-picker-sheet';
 import { RolePickerSheet } from '../roles/role-picker-sheet';
-import { FormPickerField } from '../shared/form-picker-field';
 import type { UserValues } from './user-values';
 
 function IdentityCard(): ReactNode {
@@ -66,34 +65,10 @@ function RoleField(): ReactNode {
   );
 }
 
-function UserCounterPicker({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const { values, setFieldValue } = useFormikContext<UserValues>();
-
-  function clearCounter(): void {
-    onClose();
-    void setFieldValue('counter', null);
-  }
-
-  return (
-    <CounterPickerSheet
-      selectedId={values.counter?.id}
-      header={
-        <OptionRow
-          title={t('session.noCounter')}
-          isSelected={values.counter === null}
-          onPress={clearCounter}
-        />
-      }
-      onSelect={({ id, name }) => setFieldValue('counter', { id, name })}
-      onClose={onClose}
-    />
-  );
-}
-
 function CounterField(): ReactNode {
   const { t } = useTranslation();
-  const { counter, role } = useFormikContext<UserValues>().values;
+  const { values, setFieldValue } = useFormikContext<UserValues>();
+  const { counter, role } = values;
   const missingCounterMessage = role?.permissions.includes('setup.manage')
     ? t('accounts.users.counterRequiredToSell')
     : t('accounts.users.counterRequiredToSignIn');
@@ -104,7 +79,14 @@ function CounterField(): ReactNode {
         label={t('accounts.users.counter')}
         icon={Store}
         value={counter?.name ?? t('session.noCounter')}
-        renderPicker={(closePicker) => <UserCounterPicker onClose={closePicker} />}
+        renderPicker={(closePicker) => (
+          <CounterPickerSheet
+            selectedId={counter?.id}
+            clearOption={{ label: t('session.noCounter'), onSelect: () => setFieldValue('counter', null) }}
+            onSelect={({ id, name }) => setFieldValue('counter', { id, name })}
+            onClose={closePicker}
+          />
+        )}
       />
       {counter === null && <Notice message={missingCounterMessage} />}
     </>

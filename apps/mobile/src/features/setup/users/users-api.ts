@@ -20,7 +20,6 @@ export const {
     }),
     getUser: build.query<UserDetail, string>({
       query: (userId) => ({ path: `v1/users/${userId}` }),
-      // A form reads its initial values once, so it must not start from a cached copy.
       keepUnusedDataFor: 0,
     }),
     createUser: build.mutation<UserDetail, UserInput>({

@@ -2,6 +2,7 @@ import { readBody } from '@bus/test/api-client';
 import {
   createCompanyWithAgent,
   createUserManager,
+  createUserWithPermissions,
   requestPasswordReset,
   updateUser,
 } from '@bus/test/factories/accounts';
@@ -55,11 +56,14 @@ test('a search narrows the list', async () => {
 });
 
 test('a new user is saved with the chosen role, counter and typed amounts', async () => {
+  await readBody(
+    company.admin.post('/v1/counters', { name: 'Uttara counter', stopId: company.counter.stopId }),
+  );
   await fillNewUser('rina');
   await pressButton('Role: Agent');
   await pressControl('radio', /^Supervisor/);
   await pressButton('Counter: No counter');
-  await pressControl('radio', /^Sayedabad counter/);
+  await pressControl('radio', /^Uttara counter/);
   await fillField('Refund limit', '2,500');
   await fillField('Commission', '৭.৫');
 
@@ -67,10 +71,26 @@ test('a new user is saved with the chosen role, counter and typed amounts', asyn
 
   expect(await findUser('rina')).toMatchObject({
     roleName: 'supervisor',
-    counterName: 'Sayedabad counter',
+    counterName: 'Uttara counter',
     refundLimitCents: 250_000,
     commissionRate: 0.075,
   });
+});
+
+test("a new user starts at the company's only counter", async () => {
+  await fillNewUser('rina');
+
+  await saveForm();
+
+  expect((await findUser('rina')).counterName).toBe('Sayedabad counter');
+});
+
+test('the agent role is not preselected for a user who cannot grant it', async () => {
+  const client = await createUserWithPermissions(company, ['users.manage']);
+
+  await renderApp({ client, url: '/setup/users/new' });
+
+  expect(await screen.findByRole('button', { name: 'Role: Choose' })).toBeOnTheScreen();
 });
 
 test('a duplicate username is named, and the form keeps its input', async () => {

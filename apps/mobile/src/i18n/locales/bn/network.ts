@@ -3,7 +3,6 @@ import type { en } from '../en';
 export const network: typeof en.network = {
   nameError: 'সর্বোচ্চ 60 অক্ষরের নাম লিখুন।',
   deleteTitle: '{{name}} মুছবেন?',
-  addInSetup: 'আগে সেটআপে একটি যোগ করুন।',
   home: {
     networkSection: 'রুট ও ট্রিপ',
     companySection: 'স্টাফ ও কোম্পানি',
@@ -36,6 +35,7 @@ export const network: typeof en.network = {
     addSecondStop: 'আরেকটি স্টপেজ যোগ করুন',
     setFares: 'ভাড়া ঠিক করুন',
     addUser: 'ইউজার যোগ করুন',
+    askForStaff: 'কাউকে কাউন্টার দিতে অ্যাডমিনকে বলুন।',
     counterNeeded: 'টিকিট বিক্রি করতে আপনার কাউন্টার লাগবে।',
     setUpCounter: 'সেটআপ',
   },
@@ -142,6 +142,9 @@ export const network: typeof en.network = {
     duplicate: 'এই নামে আরেকটি সিট প্ল্যান আছে।',
     preset: 'যেটি দিয়ে শুরু',
     presets: { twoPlusTwo: '2+2', twoPlusOne: '2+1', fiveSeatBackRow: 'পেছনে 5' },
+    resetTitle: 'নতুন করে শুরু করবেন?',
+    resetMessage: 'আপনার বদলানো সিট ও সিট নম্বর মুছে যাবে।',
+    reset: 'নতুন করে শুরু',
     rows: 'সারি',
     addRow: 'সারি বাড়ান',
     removeRow: 'সারি কমান',
@@ -189,7 +192,6 @@ export const network: typeof en.network = {
     emptyTitle: 'এই দিনে কোনো ট্রিপ নেই',
     emptyMessage: 'একটি ট্রিপ, অথবা প্রতি সপ্তাহে চলে এমন সিরিজ যোগ করুন।',
     repeats: 'নিয়মিত',
-    statuses: { boarding: 'বোর্ডিং চলছে', departed: 'ছেড়ে গেছে', cancelled: 'বাতিল' },
     newTitle: 'নতুন ট্রিপ',
     editTitle: 'ট্রিপ এডিট',
     route: 'রুট',

@@ -4,6 +4,7 @@ export const setup: typeof en.setup = {
   title: 'সেটআপ',
   saved: 'সেভ হয়েছে',
   deleted: 'মোছা হয়েছে',
+  invalid: 'সেভ হয়নি। লাল চিহ্ন দেওয়া অংশ দেখুন।',
   inUse: {
     referenced: { title: 'এটি এখনো ব্যবহার হচ্ছে', message: 'আগে এগুলো বদলান বা মুছুন, তারপর আবার চেষ্টা করুন।' },
     seatsTaken: {

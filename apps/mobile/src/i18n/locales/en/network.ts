@@ -1,7 +1,6 @@
 export const network = {
   nameError: 'Enter a name of up to 60 characters.',
   deleteTitle: 'Delete {{name}}?',
-  addInSetup: 'Add one in Setup first.',
   home: {
     networkSection: 'Network',
     companySection: 'Staff and company',
@@ -34,6 +33,7 @@ export const network = {
     addSecondStop: 'Add a second stop',
     setFares: 'Set fares',
     addUser: 'Add a user',
+    askForStaff: 'Ask an admin to give someone a counter.',
     counterNeeded: 'You need a counter to sell tickets.',
     setUpCounter: 'Set up',
   },
@@ -140,6 +140,9 @@ export const network = {
     duplicate: 'Another coach layout already has this name.',
     preset: 'Start from',
     presets: { twoPlusTwo: '2+2', twoPlusOne: '2+1', fiveSeatBackRow: '5 at back' },
+    resetTitle: 'Start again?',
+    resetMessage: 'The seats and seat numbers that you changed are replaced.',
+    reset: 'Start again',
     rows: 'Rows',
     addRow: 'Add a row',
     removeRow: 'Remove a row',
@@ -187,7 +190,6 @@ export const network = {
     emptyTitle: 'No trips on this day',
     emptyMessage: 'Add one trip, or a series that repeats every week.',
     repeats: 'Repeats',
-    statuses: { boarding: 'Boarding', departed: 'Departed', cancelled: 'Cancelled' },
     newTitle: 'New trip',
     editTitle: 'Edit trip',
     route: 'Route',

@@ -2,6 +2,7 @@ export const setup = {
   title: 'Setup',
   saved: 'Saved',
   deleted: 'Deleted',
+  invalid: 'Not saved. Check what is marked in red.',
   inUse: {
     referenced: {
       title: 'This is still in use',

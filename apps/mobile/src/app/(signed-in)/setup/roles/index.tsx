@@ -1,4 +1,4 @@
 import { guardScreen } from '../../../../features/navigation/guard-screen';
-import { RoleListScreen } from '../../../../features/setup/roles/role-list-screen';
+import { RolesScreen } from '../../../../features/setup/roles/roles-screen';
 
-export default guardScreen('users.manage', RoleListScreen);
+export default guardScreen('users.manage', RolesScreen);

@@ -1,4 +1,4 @@
 import { guardScreen } from '../../../../features/navigation/guard-screen';
-import { NewRoleScreen } from '../../../../features/setup/roles/role-screens';
+import { NewRoleScreen } from '../../../../features/setup/roles/role-form-screen';
 
 export default guardScreen('users.manage', NewRoleScreen);

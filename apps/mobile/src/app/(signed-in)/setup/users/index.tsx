@@ -1,4 +1,4 @@
 import { guardScreen } from '../../../../features/navigation/guard-screen';
-import { UserListScreen } from '../../../../features/setup/users/user-list-screen';
+import { UsersScreen } from '../../../../features/setup/users/users-screen';
 
-export default guardScreen('users.manage', UserListScreen);
+export default guardScreen('users.manage', UsersScreen);

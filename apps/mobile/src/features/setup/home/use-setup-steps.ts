@@ -1,17 +1,29 @@
 import type { SetupSummary } from '@bus/contract';
-import { t } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { useHasPermission } from '../../../state/use-actor';
+import { useListRoutesInfiniteQuery } from '../routes/routes-api';
+import { findOnlyItem } from '../shared/find-only-item';
 
 export interface SetupStep {
   title: string;
   isDone: boolean;
   recordCount?: number;
   listHref: string;
-  /** What to do next while the step is not done. */
-  action: { label: string; href: string };
+  /** What to do next while the step is not done. Absent if the user may not do it. */
+  action?: { label: string; href: string };
 }
 
-export function listSetupSteps(summary: SetupSummary): SetupStep[] {
+export function useSetupSteps(summary: SetupSummary): SetupStep[] {
+  const { t } = useTranslation();
+  const canManageUsers = useHasPermission('users.manage');
   const { stopCount, routeCount, layoutCount, counterCount, hasFares } = summary;
+  const { currentData: routes } = useListRoutesInfiniteQuery('', { skip: hasFares || routeCount !== 1 });
+  const onlyRoute = routes && findOnlyItem(routes);
+  const faresHref = onlyRoute ? `/setup/routes/${onlyRoute.id}/fares` : '/setup/fares';
+  const addUserAction = canManageUsers
+    ? { label: t('network.checklist.addUser'), href: '/setup/users/new' }
+    : undefined;
+
   return [
     {
       title: t('network.checklist.stops'),
@@ -43,7 +55,7 @@ export function listSetupSteps(summary: SetupSummary): SetupStep[] {
       listHref: hasFares ? '/setup/trips' : '/setup/fares',
       action: hasFares
         ? { label: t('network.trips.add'), href: '/setup/trips/new' }
-        : { label: t('network.checklist.setFares'), href: '/setup/fares' },
+        : { label: t('network.checklist.setFares'), href: faresHref },
     },
     {
       title: t('network.checklist.countersAndStaff'),
@@ -52,7 +64,7 @@ export function listSetupSteps(summary: SetupSummary): SetupStep[] {
       action:
         counterCount === 0
           ? { label: t('network.counters.add'), href: '/setup/counters/new' }
-          : { label: t('network.checklist.addUser'), href: '/setup/users/new' },
+          : addUserAction,
     },
   ];
 }

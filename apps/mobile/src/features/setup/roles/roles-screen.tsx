@@ -11,7 +11,7 @@ import { SetupListScreen } from '../shared/setup-list-screen';
 import { describeRole } from './describe-role';
 import { useListRolesInfiniteQuery } from './roles-api';
 
-export function RoleListScreen(): ReactNode {
+export function RolesScreen(): ReactNode {
   const { t } = useTranslation();
   const search = useSearch();
   const query = useListRolesInfiniteQuery({ query: search.query });

@@ -8,7 +8,7 @@ import { SetupListScreen } from '../shared/setup-list-screen';
 import { UserRow } from './user-row';
 import { useListUsersInfiniteQuery } from './users-api';
 
-export function UserListScreen(): ReactNode {
+export function UsersScreen(): ReactNode {
   const { t } = useTranslation();
   const search = useSearch();
   const query = useListUsersInfiniteQuery({ query: search.query });
