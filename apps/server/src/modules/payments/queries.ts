@@ -5,7 +5,7 @@ import { type ParameterSet, precompileQuery } from '../../db/precompile';
 import type { Database } from '../../db/schema';
 import type { PaymentTable } from '../../db/tables/payments';
 import { AppError, createNotFoundError } from '../../errors';
-import { enqueueJob } from '../../jobs/job';
+import { enqueueJob, GATEWAY_MAX_ATTEMPT_COUNT } from '../../jobs/job';
 import { formatTimestamp } from '../../values/business-time';
 
 export const CANCEL_CHARGE_JOB_NAME = 'cancel-charge';
@@ -80,7 +80,9 @@ export async function cancelPendingCharges(db: Database, ticketId: string): Prom
     .where((eb) => eb.or({ ticketId, rescheduledTicketId: ticketId }))
     .returning('id')
     .execute();
-  for (const charge of charges) await enqueueJob(db, CANCEL_CHARGE_JOB_NAME, { paymentId: charge.id });
+  for (const charge of charges) {
+    await enqueueJob(db, CANCEL_CHARGE_JOB_NAME, { paymentId: charge.id }, GATEWAY_MAX_ATTEMPT_COUNT);
+  }
 }
 
 /** A timestamp inside a JSON aggregate arrives as a string. */

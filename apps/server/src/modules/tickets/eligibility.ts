@@ -32,12 +32,9 @@ export function assertSeatsOnTicket(ticket: TicketRecord, seatNumbers: string[])
 /** True for a sold ticket whose trip was cancelled before it reached the dropping stop. */
 export function isDisrupted(ticket: TicketRecord): boolean {
   if (ticket.status !== 'sold' || ticket.tripCancelledAt === null) return false;
-  const droppingStop = {
-    expectedAt: ticket.arriveAt,
-    boardingStartedAt: ticket.droppingBoardingStartedAt,
-    departedAt: ticket.droppingDepartedAt,
-  };
-  return !hasDeparted(droppingStop, ticket.tripCancelledAt);
+  // The arrival time of a short journey can pass while a late coach is still boarding.
+  if (!hasDeparted(ticket, ticket.tripCancelledAt)) return true;
+  return ticket.droppingDepartedAt === null && ticket.tripCancelledAt <= ticket.arriveAt;
 }
 
 export function calculateMinutesUntilDeparture(ticket: TicketRecord, now: Date): number {

@@ -40,7 +40,6 @@ export function selectTicketRecords(db: Database, companyId: Parameter<string>) 
       'boarding.boardingStartedAt',
       'boarding.departedAt',
       'dropping.expectedAt as arriveAt',
-      'dropping.boardingStartedAt as droppingBoardingStartedAt',
       'dropping.departedAt as droppingDepartedAt',
     ])
     .select(['trip.routeId', 'trip.cancelledAt as tripCancelledAt'])
