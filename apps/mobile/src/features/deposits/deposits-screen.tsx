@@ -8,7 +8,8 @@ import { formatRelativeDate } from '../../i18n/format';
 import { useHasPermission, useMoneyFormatter } from '../../state/use-actor';
 import { useToday } from '../../state/use-server-time';
 import { Button } from '../../ui/button';
-import { ChoiceGroup } from '../../ui/choice-group';
+import { ChipRow } from '../../ui/chip-row';
+import { Chip } from '../../ui/choice-group';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { PagedList } from '../../ui/list';
@@ -19,6 +20,7 @@ import { DepositStatusBadge } from './deposit-status-badge';
 import { useListDepositsInfiniteQuery } from './deposits-api';
 
 type StatusFilter = DepositStatus | 'all';
+const STATUS_FILTERS: StatusFilter[] = ['all', 'recorded', 'confirmed'];
 
 function DepositRow({ deposit }: { deposit: Deposit }): ReactNode {
   const today = useToday();
@@ -57,16 +59,16 @@ export function DepositsScreen(): ReactNode {
       <PagedList
         query={query}
         header={
-          <ChoiceGroup<StatusFilter>
-            label={t('deposits.filterLabel')}
-            choices={[
-              { value: 'all', label: t('deposits.all') },
-              { value: 'recorded', label: t('deposits.statuses.recorded') },
-              { value: 'confirmed', label: t('deposits.statuses.confirmed') },
-            ]}
-            value={status}
-            onChange={setStatus}
-          />
+          <ChipRow label={t('deposits.filterLabel')}>
+            {STATUS_FILTERS.map((filter) => (
+              <Chip
+                key={filter}
+                label={filter === 'all' ? t('deposits.all') : t(`deposits.statuses.${filter}`)}
+                isSelected={filter === status}
+                onPress={() => setStatus(filter)}
+              />
+            ))}
+          </ChipRow>
         }
         emptyState={
           <EmptyState

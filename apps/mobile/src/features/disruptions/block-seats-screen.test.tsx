@@ -33,6 +33,15 @@ test('a seat that was sold in the meantime is reported in the sheet', async () =
   expect(await screen.findByText(/^Seat just taken/)).toBeOnTheScreen();
 });
 
+test('a seat that was sold in the meantime leaves the selection', async () => {
+  const { company, trip } = await fillBlockForm();
+  await createSoldTicket(company, { trip });
+
+  await pressButton('Block');
+
+  expect(await screen.findByLabelText('Seat A1, Sold')).toBeOnTheScreen();
+});
+
 test('a blocked seat is unblocked', async () => {
   const { company, trip } = await createCompanyWithTrip();
   await blockSeats(company, trip);

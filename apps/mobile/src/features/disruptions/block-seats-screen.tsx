@@ -42,7 +42,8 @@ export function BlockSeatsScreen(): ReactNode {
     usePolling(REFRESH_INTERVAL_MS),
   );
   const selectedSeatNumbers = useSelector(selectCartSeatNumbers);
-  const [isBlocking, setIsBlocking] = useState(false);
+  const seats = seatMapQuery.currentData?.seats;
+  const [seatNumbersToBlock, setSeatNumbersToBlock] = useState<string[] | null>(null);
   const [seatToUnblock, setSeatToUnblock] = useState<Seat | null>(null);
 
   // SeatGrid shows the cart as its selection, so the cart is emptied on both entry and exit.
@@ -50,6 +51,12 @@ export function BlockSeatsScreen(): ReactNode {
     dispatch(cartCleared());
     return () => void dispatch(cartCleared());
   }, [dispatch]);
+
+  // A selected seat that a counter has since taken would make the server refuse the whole selection.
+  useEffect(() => {
+    const takenSeats = seats?.filter((seat) => seat.status !== 'free') ?? [];
+    dispatch(seatsRemoved(takenSeats.map((seat) => seat.seatNumber)));
+  }, [dispatch, seats]);
 
   function handleSeatPress(seat: Seat): void {
     haptics.signalSelection();
@@ -67,7 +74,7 @@ export function BlockSeatsScreen(): ReactNode {
       <Button
         label={t('disruptions.block.action', { count: selectedSeatNumbers.length })}
         isDisabled={selectedSeatNumbers.length === 0}
-        onPress={() => setIsBlocking(true)}
+        onPress={() => setSeatNumbersToBlock(selectedSeatNumbers)}
       />
     </>
   );
@@ -87,13 +94,13 @@ export function BlockSeatsScreen(): ReactNode {
           </QueryView>
         )}
       </ScreenContent>
-      {isBlocking && (
+      {seatNumbersToBlock && (
         <BlockSheet
           tripId={tripId}
           fromStopId={segment?.fromStopId}
-          seatNumbers={selectedSeatNumbers}
+          seatNumbers={seatNumbersToBlock}
           onBlocked={() => dispatch(cartCleared())}
-          onClose={() => setIsBlocking(false)}
+          onClose={() => setSeatNumbersToBlock(null)}
         />
       )}
       {seatToUnblock && (

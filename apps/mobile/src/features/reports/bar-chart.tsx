@@ -10,7 +10,7 @@ import { Touchable } from '../../ui/touchable';
 import { calculateAxisTicks, formatAxisTick } from './chart-axis';
 
 const PLOT_HEIGHT = 112;
-const AXIS_WIDTH = 40;
+const AXIS_WIDTH = 46;
 const LABEL_HEIGHT = 24;
 const LABEL_WIDTH = 88;
 const MIN_BAR_HEIGHT = 2;

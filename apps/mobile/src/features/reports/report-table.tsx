@@ -15,6 +15,8 @@ import { type FigureName, formatFigure } from './report-figures';
 const FIGURE_CHARACTER_WIDTH = 8.8;
 const HEADING_CHARACTER_WIDTH = 7;
 
+const MIN_LABEL_WIDTH = 76;
+
 interface ColumnDefinition {
   figureName: FigureName;
   headingKey: ParseKeys;
@@ -39,11 +41,19 @@ export const COACH_COLUMNS: ColumnDefinition[] = [
   { figureName: 'marginCents', headingKey: 'reports.figures.marginCents' },
 ];
 
+function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
+
+function useLabelStyle(): { flexGrow: number; flexBasis: number } {
+  return { flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * useFontScale() };
+}
+
 /** Sizes each column for its longest text, because virtualized rows cannot measure each other. */
 export function useTableColumns(definitions: ColumnDefinition[], rows: SalesReportFigures[]): TableColumn[] {
   const { t } = useTranslation();
   const { currency } = useActor().company;
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   return definitions.map(({ figureName, headingKey }) => {
     const heading = t(headingKey);
     const formatCell = (figures: SalesReportFigures): string =>
@@ -57,9 +67,10 @@ export function useTableColumns(definitions: ColumnDefinition[], rows: SalesRepo
 
 export function TableHeading({ label, columns }: { label: string; columns: TableColumn[] }): ReactNode {
   const styles = useStyles();
+  const labelStyle = useLabelStyle();
   return (
     <View aria-hidden style={[styles.surface, styles.row, styles.heading]}>
-      <Text variant="caption" color="secondaryText" style={styles.label}>
+      <Text variant="caption" color="secondaryText" style={labelStyle}>
         {label}
       </Text>
       <Row style={styles.cells}>
@@ -93,6 +104,7 @@ export function TableRow({
   onPress,
 }: TableRowProps): ReactNode {
   const styles = useStyles();
+  const labelStyle = useLabelStyle();
   const spokenCells = columns.map((column) => `${column.heading} ${column.formatCell(figures)}`);
   return (
     <View style={[styles.surface, isTotal && styles.total]}>
@@ -102,7 +114,7 @@ export function TableRow({
         onPress={onPress}
         style={styles.row}
       >
-        <Column style={styles.label}>
+        <Column style={labelStyle}>
           <Text variant={isTotal ? 'detailStrong' : 'detail'} numberOfLines={3}>
             {label}
           </Text>
@@ -173,6 +185,5 @@ const useStyles = createStyles((colors) => ({
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
   },
-  label: { flexGrow: 1, flexBasis: 76 },
   cells: { flexGrow: 1.5, justifyContent: 'space-between' },
 }));

@@ -1,6 +1,7 @@
 import { getTimestampTime, type ScheduledTrip } from '@bus/contract';
 import { router } from 'expo-router';
 import BusFront from 'lucide-react-native/icons/bus-front';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +10,10 @@ import { formatCoach, formatDate } from '../../../i18n/format';
 import { DateStrip } from '../../../ui/date-strip';
 import { EmptyState } from '../../../ui/empty-state';
 import { Icon } from '../../../ui/icon';
-import { ListRow } from '../../../ui/list-row';
+import { Card, Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
 import { useSearch } from '../../../ui/use-search';
 import { DepartureStatusBadge } from '../../departures/departure-status';
 import { SetupListScreen } from '../shared/setup-list-screen';
@@ -20,28 +23,32 @@ import { useDateParam } from './use-date-param';
 function TripRow({ trip }: { trip: ScheduledTrip }): ReactNode {
   const { t } = useTranslation();
 
-  function renderTrailing(): ReactNode {
-    if (trip.status !== 'scheduled') return <DepartureStatusBadge status={trip.status} delayMinutes={0} />;
-    if (trip.laterTripCount === 0) return undefined;
-    return (
-      <View role="img" aria-label={t('network.trips.repeats')}>
-        <Icon icon={Repeat} color="secondaryText" size={18} />
-      </View>
-    );
-  }
-
   return (
-    <ListRow
-      leading={
+    <Touchable onPress={() => router.push(`/setup/trips/${trip.id}`)}>
+      <Card align="center" style={{ flexDirection: 'row', paddingVertical: SPACING.md }}>
         <Text variant="bodyStrong" isNumeric>
           {getTimestampTime(trip.departAt)}
         </Text>
-      }
-      title={trip.routeName}
-      subtitle={formatCoach(trip)}
-      trailing={renderTrailing()}
-      onPress={() => router.push(`/setup/trips/${trip.id}`)}
-    />
+        <Column gap="xs" isFlexible>
+          <Text variant="bodyStrong" numberOfLines={3}>
+            {trip.routeName}
+          </Text>
+          <Row canWrap>
+            <Text variant="caption" color="secondaryText">
+              {formatCoach(trip)}
+            </Text>
+            {trip.status !== 'scheduled' && <DepartureStatusBadge status={trip.status} delayMinutes={0} />}
+          </Row>
+        </Column>
+        {trip.laterTripCount === 0 ? (
+          <Icon icon={ChevronRight} color="secondaryText" />
+        ) : (
+          <View role="img" aria-label={t('network.trips.repeats')}>
+            <Icon icon={Repeat} color="secondaryText" size={18} />
+          </View>
+        )}
+      </Card>
+    </Touchable>
   );
 }
 
