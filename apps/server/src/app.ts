@@ -20,7 +20,6 @@ import { registerPrintingEndpoints } from './modules/printing/endpoints';
 import { registerReportEndpoints } from './modules/reports/endpoints';
 import { registerRescheduleEndpoints } from './modules/reschedules/endpoints';
 import { registerSaleEndpoints } from './modules/sales/endpoints';
-import { registerCompanyEndpoints } from './modules/setup/company/endpoints';
 import { registerSetupEndpoints } from './modules/setup/endpoints';
 import { registerTicketEndpoints } from './modules/tickets/endpoints';
 import { registerTripChangeEndpoints } from './modules/trips/changes/endpoints';
@@ -32,7 +31,6 @@ const REQUEST_TIMEOUT_MS = 30_000;
 async function registerModuleEndpoints(api: Api): Promise<void> {
   registerChargeEndpoints(api);
   registerDepartureEndpoints(api);
-  registerCompanyEndpoints(api);
   registerDepositEndpoints(api);
   registerIdempotencyEndpoints(api);
   registerIdentityEndpoints(api);

@@ -1,6 +1,6 @@
 import type { BlockSeatsInput, Trip } from '@bus/contract';
 import type { ActorTransactionContext } from '../../context';
-import { createValidationError } from '../../errors';
+import { assertSeatsInLayout } from '../catalog/assert-seats-in-layout';
 import { getTrip } from '../trips/get-trip';
 import { claimSeats, releaseBlockedSeats } from '../trips/seat-inventory';
 import { getTripStop, lockActiveTrip } from './trip-access';
@@ -11,13 +11,7 @@ export async function blockSeats(
   { seatNumbers, reason, fromStopId }: BlockSeatsInput,
 ): Promise<Trip> {
   const trip = await lockActiveTrip(context, tripId);
-  const unknownSeatNumbers = seatNumbers.filter((seatNumber) => !trip.seatNumbers.includes(seatNumber));
-  if (unknownSeatNumbers.length > 0) {
-    throw createValidationError(
-      'seatNumbers',
-      `the coach layout has no seat ${unknownSeatNumbers.join(', ')}`,
-    );
-  }
+  assertSeatsInLayout('seatNumbers', seatNumbers, trip.seatNumbers);
 
   await claimSeats(
     context.db,

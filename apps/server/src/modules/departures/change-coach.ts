@@ -7,7 +7,8 @@ import {
   type Trip,
 } from '@bus/contract';
 import type { ActorTransactionContext } from '../../context';
-import { AppError, createValidationError } from '../../errors';
+import { AppError } from '../../errors';
+import { assertSeatsInLayout } from '../catalog/assert-seats-in-layout';
 import { getCoachLayout } from '../catalog/coach-layouts';
 import { lockSetup } from '../catalog/setup-lock';
 import { renameTicketSeats } from '../tickets/trip-changes';
@@ -32,9 +33,7 @@ function getNewSeatNumber(
       `seatAssignments has no entry for seat ${seat.seatNumber} of ticket (${seat.ticketId})`,
     );
   }
-  if (!layoutSeatNumbers.includes(newSeatNumber)) {
-    throw createValidationError('seatAssignments', `the new coach layout has no seat ${newSeatNumber}`);
-  }
+  assertSeatsInLayout('seatAssignments', [newSeatNumber], layoutSeatNumbers);
   return newSeatNumber;
 }
 

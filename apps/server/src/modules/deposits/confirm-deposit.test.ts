@@ -60,12 +60,22 @@ test('the recorder cannot confirm', async () => {
   expect(response.body.code).toBe('DEPOSIT_SELF_CONFIRMATION');
 });
 
-test('the last editor cannot confirm', async () => {
+test('the user who changed the amount cannot confirm', async () => {
   const company = await createTestCompany();
   const deposit = await createDeposit(company);
   await readBody(company.admin.patch(`/v1/deposits/${deposit.id}`, { amountCents: 100 }));
 
   const response = await requestDepositConfirmation(company.admin, deposit, 100);
+
+  expect(response.body.code).toBe('DEPOSIT_SELF_CONFIRMATION');
+});
+
+test('the recorder still cannot confirm after another user edits only the reference', async () => {
+  const company = await createTestCompany();
+  const deposit = await createDeposit(company, { client: company.admin });
+  await readBody(company.supervisor.patch(`/v1/deposits/${deposit.id}`, { reference: 'Slip 15' }));
+
+  const response = await requestDepositConfirmation(company.admin, deposit);
 
   expect(response.body.code).toBe('DEPOSIT_SELF_CONFIRMATION');
 });

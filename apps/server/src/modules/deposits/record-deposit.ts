@@ -1,10 +1,11 @@
 import type { Deposit, DepositChanges, DepositInput } from '@bus/contract';
 import type { ActorContext, ActorTransactionContext } from '../../context';
 import { createId } from '../../db/ids';
-import { createNotFoundError, createValidationError } from '../../errors';
+import { createValidationError } from '../../errors';
 import { getBusinessDate } from '../../values/business-time';
 import { requireCounter } from '../identity/actor';
 import { getCounter } from '../identity/counters';
+import { getUserIncludingArchived } from '../identity/users';
 import { notifyUsers } from '../notifications/notify-users';
 import { getDeposit, lockUnconfirmedDeposit } from './queries';
 
@@ -13,21 +14,13 @@ function assertDateNotInFuture({ actor, clock }: ActorContext, depositDate: stri
   if (depositDate > today) throw createValidationError('depositDate', `must not be after today (${today})`);
 }
 
-/**
- * Checks that `userId` and `counterId` belong to the actor's company, and returns the deposit's counter id.
- * The user may be archived, because a former employee can still owe cash.
- */
+/** Checks that `userId` and `counterId` belong to the actor's company, and returns the deposit's counter id. */
 async function resolveCounterId(
   { db, actor }: ActorContext,
   userId: string,
   counterId: string | undefined,
 ): Promise<string> {
-  const user = await db
-    .selectFrom('appUser')
-    .select('counterId')
-    .where('companyId', '=', actor.company.id)
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
+  const user = await getUserIncludingArchived(db, actor.company.id, userId);
   if (counterId === undefined) return user.counterId ?? requireCounter(actor).id;
   return (await getCounter(db, actor.company.id, counterId)).id;
 }
@@ -63,7 +56,7 @@ export async function recordDeposit(context: ActorTransactionContext, input: Dep
   return deposit;
 }
 
-/** The editor becomes the recorder. Otherwise one user could set an amount and then confirm it. */
+/** The recorder is whoever last set the amount or the user, so that nobody confirms an amount of their own. */
 export async function updateDeposit(
   context: ActorTransactionContext,
   depositId: string,
@@ -78,9 +71,15 @@ export async function updateDeposit(
     ? deposit.counterId
     : await resolveCounterId(context, userId, changes.counterId);
 
+  const { amountCents = deposit.amountCents } = changes;
+  const shouldKeepRecorder = userId === deposit.userId && amountCents === deposit.amountCents;
+  const recorderChanges = shouldKeepRecorder
+    ? {}
+    : { recordedByUserId: actor.user.id, recordedAt: clock.now() };
+
   await db
     .updateTable('officeDeposit')
-    .set({ ...changes, counterId, recordedByUserId: actor.user.id, recordedAt: clock.now() })
+    .set({ ...changes, ...recorderChanges, counterId })
     .where('id', '=', depositId)
     .execute();
   return getDeposit(context, depositId);

@@ -1,19 +1,10 @@
-import {
-  actorSchema,
-  createPageSchema,
-  searchPageQuerySchema,
-  SERVER_TIME_HEADER,
-  sessionSchema,
-  signInInputSchema,
-  staffMemberSchema,
-} from '@bus/contract';
+import { actorSchema, SERVER_TIME_HEADER, sessionSchema, signInInputSchema } from '@bus/contract';
 import { getBearerToken } from '../../http/access-control';
 import type { Api } from '../../http/api';
 import { formatTimestamp } from '../../values/business-time';
 import { registerPasswordEndpoints } from './password-endpoints';
 import { deleteSession } from './sessions';
 import { signIn } from './sign-in';
-import { listStaff } from './staff';
 
 export function registerIdentityEndpoints(api: Api): void {
   registerPasswordEndpoints(api);
@@ -47,18 +38,5 @@ export function registerIdentityEndpoints(api: Api): void {
       await deleteSession(api.dependencies.db, getBearerToken(request));
       return reply.code(204).send();
     },
-  );
-
-  api.get(
-    '/staff',
-    {
-      config: { permission: ['reports.viewAll', 'deposits.record', 'costs.manage'] },
-      schema: {
-        summary: 'List the name and counter of each user, by name',
-        querystring: searchPageQuerySchema,
-        response: { 200: createPageSchema(staffMemberSchema) },
-      },
-    },
-    ({ actorContext: { db, actor }, query }) => listStaff(db, actor.company.id, query),
   );
 }

@@ -54,6 +54,20 @@ export async function getUser(db: Database, companyId: string, userId: string): 
   return convertToUserDetail(row);
 }
 
+/** A deleted user can still owe cash, or have sales to report. */
+export function getUserIncludingArchived(
+  db: Database,
+  companyId: string,
+  userId: string,
+): Promise<Pick<User, 'id' | 'displayName' | 'counterId'>> {
+  return db
+    .selectFrom('appUser')
+    .select(['id', 'displayName', 'counterId'])
+    .where('companyId', '=', companyId)
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
+}
+
 export async function listUsers(
   db: Database,
   companyId: string,

@@ -119,11 +119,19 @@ test('the list can be limited to refunds that await approval', async () => {
   expect(refunds).toMatchObject([{ id: refund.id }]);
 });
 
-test('another company can neither see, approve nor pay a refund', async () => {
-  const { refund } = await createRefundOverLimit();
+test("another company's refund is not listed", async () => {
+  await createRefundOverLimit();
   const { supervisor } = await createTestCompany();
 
   expect(await listItems(supervisor, '/v1/refunds/due')).toEqual([]);
-  expect(await requestApproval(supervisor, refund)).toMatchObject({ status: 404 });
-  expect(await requestPayout(supervisor, refund)).toMatchObject({ status: 404 });
+});
+
+test.each([
+  ['approved', requestApproval],
+  ['paid', requestPayout],
+])("another company's refund cannot be %s", async (_action, sendRequest) => {
+  const { refund } = await createRefundOverLimit();
+  const { supervisor } = await createTestCompany();
+
+  expect(await sendRequest(supervisor, refund)).toMatchObject({ status: 404 });
 });

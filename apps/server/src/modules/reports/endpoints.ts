@@ -14,6 +14,7 @@ import {
   salesReportQuerySchema,
   salesReportSchema,
   searchPageQuerySchema,
+  staffMemberSchema,
   transactionQuerySchema,
   transactionSchema,
 } from '@bus/contract';
@@ -25,6 +26,7 @@ import { getCommissionReport } from './get-commission-report';
 import { getDailyReport } from './get-daily-report';
 import { getDashboard } from './get-dashboard';
 import { getSalesReport } from './get-sales-report';
+import { listStaff } from './list-staff';
 import { listTransactions } from './list-transactions';
 
 function registerAccountEndpoints(api: Api): void {
@@ -52,6 +54,19 @@ function registerAccountEndpoints(api: Api): void {
       },
     },
     (request) => listBalances(request.actorContext, request.query),
+  );
+
+  api.get(
+    '/staff',
+    {
+      config: { permission: ['reports.viewAll', 'deposits.record', 'costs.manage'] },
+      schema: {
+        summary: 'List the name and counter of each user, by name',
+        querystring: searchPageQuerySchema,
+        response: { 200: createPageSchema(staffMemberSchema) },
+      },
+    },
+    ({ actorContext: { db, actor }, query }) => listStaff(db, actor.company.id, query),
   );
 
   api.get(

@@ -1,5 +1,5 @@
 import type { Balance, BalanceSummary, Page, SearchPageQuery } from '@bus/contract';
-import { sql } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { ActorContext } from '../../context';
 import { containsText, readPageByName } from '../../db/paging';
@@ -50,7 +50,12 @@ export async function getBalance({ db, actor }: ActorContext, userId = actor.use
   return { ...balance, cashInHandCents: balance.balanceCents - balance.pendingDepositsCents };
 }
 
-/** Lists users by name. An archived user stays in the list until their balance is 0. */
+/** True for the outer query's `app_user` row, unless it is archived and its balance is 0. */
+export function hasOpenAccount(db: Database): Expression<SqlBool> {
+  return sql<SqlBool>`(app_user.archived_at is null or ${selectBalance(db)} <> 0)`;
+}
+
+/** Lists users by name. */
 export function listBalances(
   { db, actor }: ActorContext,
   page: SearchPageQuery,
@@ -60,6 +65,6 @@ export function listBalances(
   const balances = selectAccountHolders(db, actor.company.id)
     .select(balanceCents.as('balanceCents'))
     .where(containsText('appUser.name', page.query))
-    .where((eb) => eb('appUser.archivedAt', 'is', null).or(balanceCents, '<>', 0));
+    .where(hasOpenAccount(db));
   return readPageByName(balances, 'appUser', page);
 }

@@ -1,8 +1,8 @@
 import { NO_COUNTER_KEY, type ReportFilter } from '@bus/contract';
 import type { ActorContext } from '../../context';
 import type { Database } from '../../db/schema';
-import { createNotFoundError } from '../../errors';
 import { hasPermission, requirePermission } from '../identity/actor';
+import { getUserIncludingArchived } from '../identity/users';
 import { PAYMENT_CHANNEL } from '../ledger/aggregates';
 
 /** Whose ledger entries a request reads. */
@@ -22,13 +22,7 @@ export async function resolveReportScope(
   if (agentId === undefined || agentId === actor.user.id) return { companyId, agent: actor.user };
 
   requirePermission(actor, 'reports.viewAll');
-  const agent = await db
-    .selectFrom('appUser')
-    .select(['id', 'displayName'])
-    .where('companyId', '=', companyId)
-    .where('id', '=', agentId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('User', agentId));
-  return { companyId, agent };
+  return { companyId, agent: await getUserIncludingArchived(db, companyId, agentId) };
 }
 
 export function selectReportEntries(

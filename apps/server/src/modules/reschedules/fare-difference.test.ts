@@ -57,10 +57,15 @@ test('a higher fare is a sale of the difference by the user who collects it', as
   });
 });
 
-test('commission follows the new fare, and stays with the seller at their rate', async () => {
-  const { company, oldTicket, newTicket } = await rescheduleToFare(70_000);
+test("a reschedule reverses the old ticket's commission", async () => {
+  const { oldTicket } = await rescheduleToFare(70_000);
 
   expect(await sumTicketLedger(server, oldTicket, 'commission')).toBe(0);
+});
+
+test('the original seller earns the commission on the new fare', async () => {
+  const { company, newTicket } = await rescheduleToFare(70_000);
+
   expect(await findLedgerEntry(newTicket, 'commission')).toMatchObject({
     amountCents: 3500,
     userId: company.agent.user.id,

@@ -23,7 +23,7 @@ function buildRefusal(reason) {
   return { status: 409, body: { code: 'RESCHEDULE_NOT_ALLOWED', details: { reason } } };
 }
 
-test('the new ticket is sold to the same passengers, and the old one links to it', async () => {
+test('the new ticket is sold to the same passengers', async () => {
   const company = await createTestCompany();
   const oldTicket = await createSoldTicket(company, { passenger: { idNumber: 'P123' } });
 
@@ -31,9 +31,17 @@ test('the new ticket is sold to the same passengers, and the old one links to it
 
   expect(newTicket).toMatchObject({
     status: 'sold',
-    replacesTicketId: oldTicket.id,
     passengers: [{ ...oldTicket.passengers[0], seatNumber: 'B2' }],
   });
+});
+
+test('the rescheduled ticket and the new one link to each other', async () => {
+  const company = await createTestCompany();
+  const oldTicket = await createSoldTicket(company);
+
+  const newTicket = await rescheduleTicket(company, oldTicket);
+
+  expect(newTicket.replacesTicketId).toBe(oldTicket.id);
   expect(await getTicket(company.agent, oldTicket)).toMatchObject({
     status: 'rescheduled',
     replacedByTicketId: newTicket.id,

@@ -1,6 +1,7 @@
 import type { Api } from '../../http/api';
 import { registerCancelRuleEndpoints } from './cancel-rules/endpoints';
 import { registerCoachLayoutEndpoints } from './coach-layouts/endpoints';
+import { registerCompanyEndpoints } from './company/endpoints';
 import { registerCounterEndpoints } from './counters/endpoints';
 import { registerFareEndpoints } from './fares/endpoints';
 import { registerRoleEndpoints } from './roles/endpoints';
@@ -13,6 +14,7 @@ import { registerUserEndpoints } from './users/endpoints';
 export function registerSetupEndpoints(api: Api): void {
   registerCancelRuleEndpoints(api);
   registerCoachLayoutEndpoints(api);
+  registerCompanyEndpoints(api);
   registerCounterEndpoints(api);
   registerFareEndpoints(api);
   registerRoleEndpoints(api);

@@ -31,7 +31,7 @@ export const deposits: typeof en.deposits = {
   optionalReference: 'রেফারেন্স (ঐচ্ছিক)',
   referenceHint: 'স্লিপ বা রসিদের নম্বর।',
   recorderNotice: 'আপনার এন্ট্রি করা জমা অন্য কাউকে নিশ্চিত করতে হবে।',
-  editorNotice: 'সেভ করলে এন্ট্রিটি আপনার নামে হবে, তাই অন্য কাউকে এই জমা নিশ্চিত করতে হবে।',
+  editorNotice: 'পরিমাণ বা কার ক্যাশ তা বদলালে অন্য কাউকে এই জমা নিশ্চিত করতে হবে।',
   recorded: 'জমা এন্ট্রি হয়েছে',
   saved: 'জমা সেভ হয়েছে',
   deleted: 'জমা মোছা হয়েছে',

@@ -33,7 +33,7 @@ export const deposits = {
   optionalReference: 'Reference (optional)',
   referenceHint: 'A slip or receipt number.',
   recorderNotice: 'Someone else must confirm a deposit that you record.',
-  editorNotice: 'Saving makes you the recorder, so someone else must then confirm this deposit.',
+  editorNotice: 'If you change the amount or whose cash it is, someone else must confirm this deposit.',
   recorded: 'Deposit recorded',
   saved: 'Deposit saved',
   deleted: 'Deposit deleted',

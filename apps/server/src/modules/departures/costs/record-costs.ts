@@ -3,7 +3,7 @@ import type { ActorTransactionContext } from '../../../context';
 import { createId } from '../../../db/ids';
 import type { DepartureCostTable } from '../../../db/tables/departures';
 import { createNotFoundError } from '../../../errors';
-import { getUser } from '../../identity/users';
+import { getUserIncludingArchived } from '../../identity/users';
 import { insertLedgerEntries, type NewLedgerEntry } from '../../ledger/entries';
 import { lockTrip } from '../../trips/lock-trip';
 import { getTripRecord } from '../../trips/queries';
@@ -29,7 +29,8 @@ async function resolveCounterId(
   { db, actor }: ActorTransactionContext,
   paidByUserId: string | null,
 ): Promise<string | null> {
-  const user = paidByUserId === null ? actor.user : await getUser(db, actor.company.id, paidByUserId);
+  const user =
+    paidByUserId === null ? actor.user : await getUserIncludingArchived(db, actor.company.id, paidByUserId);
   return user.counterId;
 }
 

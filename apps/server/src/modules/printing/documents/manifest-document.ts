@@ -1,9 +1,13 @@
-import { formatPnr, getTimestampTime, type Manifest, type TripStop } from '@bus/contract';
+import {
+  formatPnr,
+  getTimestampTime,
+  type Manifest,
+  type ManifestPassenger,
+  type TripStop,
+} from '@bus/contract';
 import { formatDateTime } from '../../../i18n/format';
 import { type Block, createBanner, createCenteredText, createValueRow, DIVIDER } from '../rendering/blocks';
 import { buildPrintDetails, type DocumentContext, joinDetails } from './document-context';
-
-type ManifestPassenger = Manifest['passengers'][number];
 
 function buildPassengerRows({ t }: DocumentContext, passenger: ManifestPassenger): Block[] {
   const detailLines = [

@@ -1,5 +1,6 @@
 import { formatPnr, type Refund, type Ticket } from '@bus/contract';
 import { formatDateTime } from '../../../i18n/format';
+import { sumAmountCents } from '../../payments/refund-rules';
 import { type Block, createBanner, createCenteredText, createValueRow, DIVIDER } from '../rendering/blocks';
 import { buildPrintDetails, type DocumentContext, joinDetails } from './document-context';
 
@@ -26,9 +27,7 @@ function buildRefundSection({ t, formatMoney }: DocumentContext, refund: Refund)
 }
 
 function sumRefunds(refunds: Refund[], status: Refund['status']): number {
-  return refunds
-    .filter((refund) => refund.status === status)
-    .reduce((sum, refund) => sum + refund.amountCents, 0);
+  return sumAmountCents(refunds.filter((refund) => refund.status === status));
 }
 
 /** Lists every refund of the ticket, so the receipt is also the passenger's proof of a refund that is due. */

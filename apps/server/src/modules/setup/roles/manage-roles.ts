@@ -3,7 +3,8 @@ import type { ActorTransactionContext } from '../../../context';
 import { AppError } from '../../../errors';
 import { requireAllPermissions } from '../../identity/actor';
 import { archiveRole, getRole, insertRole, updateRoleRow } from '../../identity/roles';
-import { assertNotInUse, REFERENCE_QUERY_LIMIT } from '../record-in-use';
+import { assertNotInUse } from '../record-in-use';
+import { listBlockingUsers } from '../user-usage';
 
 async function getEditableRole({ db, actor }: ActorTransactionContext, roleId: string): Promise<Role> {
   const role = await getRole(db, actor.company.id, roleId);
@@ -35,18 +36,7 @@ export async function updateRole(
 export async function deleteRole(context: ActorTransactionContext, roleId: string): Promise<void> {
   const { db, clock } = context;
   await getEditableRole(context, roleId);
-  const users = await db
-    .selectFrom('appUser')
-    .select(['id', 'displayName as name'])
-    .where('roleId', '=', roleId)
-    .where('archivedAt', 'is', null)
-    .orderBy('displayName')
-    .limit(REFERENCE_QUERY_LIMIT)
-    .execute();
-  assertNotInUse(
-    `Role (${roleId})`,
-    users.map((user) => ({ ...user, type: 'user' })),
-  );
+  assertNotInUse(`Role (${roleId})`, await listBlockingUsers(context, 'roleId', roleId));
 
   await archiveRole(db, roleId, clock.now());
 }

@@ -11,6 +11,7 @@ import {
 } from '@bus/test/factories/network';
 import { createSoldTicket, getSeat } from '@bus/test/factories/tickets';
 import { setUpTestServer } from '@bus/test/server/set-up-test-server';
+import { subscribeToTrip } from '@bus/test/server/trip-sockets';
 
 setUpTestServer();
 
@@ -137,4 +138,14 @@ test('a new layout on a trip with a ticket notifies its agent', async () => {
 
   const { items } = await readBody(company.agent.get('/v1/notifications'));
   expect(items).toMatchObject([{ kind: 'layout_changed', refId: tripId }]);
+});
+
+test("an edit is reported to the trip's open seat maps", async () => {
+  const company = await createTestCompany();
+  const trip = await createTrip(company);
+  const socket = await subscribeToTrip(company.agent, trip);
+
+  await company.admin.patch(`/v1/trips/${trip.id}`, { coachNumber: '900' });
+
+  expect(await socket.readMessage()).toMatchObject({ type: 'changed' });
 });

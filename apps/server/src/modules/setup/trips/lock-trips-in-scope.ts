@@ -1,7 +1,8 @@
 import type { TripScope } from '@bus/contract';
 import type { ActorTransactionContext } from '../../../context';
 import { createNotFoundError } from '../../../errors';
-import { lockTrips, selectTrips } from '../trip-usage';
+import { lockTrip } from '../../trips/lock-trip';
+import { selectTrips } from '../trip-usage';
 
 export interface EditableTrip {
   id: string;
@@ -29,6 +30,8 @@ export async function lockTripsInScope(
       eb.and([eb('seriesId', '=', seriesId), eb('departAt', '>', departAt), eb('cancelledAt', 'is', null)]),
     );
   });
-  await lockTrips(trips);
+  for (const { id } of await trips.select('id').orderBy('id').execute()) {
+    await lockTrip(context, context.actor.company.id, id);
+  }
   return trips.select(['id', 'routeId', 'layoutId', 'coachNumber', 'departAt']).orderBy('departAt').execute();
 }

@@ -1,5 +1,6 @@
 import { readBody } from '@bus/test/api-client';
 import { createTestCompany } from '@bus/test/factories/companies';
+import { createSoldTicket } from '@bus/test/factories/tickets';
 import { setUpTestServer } from '@bus/test/server/set-up-test-server';
 import { expect, test } from 'vitest';
 
@@ -23,6 +24,25 @@ test("the staff list pages through the company's own users by name", async () =>
 
   const names = [...firstPage.items, ...lastPage.items].map((member) => member.name);
   expect(names).toEqual(['Administrator', 'Arif Hossain', 'Shirin Akter']);
+});
+
+test('a deleted user who owes cash is listed', async () => {
+  const company = await createTestCompany();
+  await createSoldTicket(company);
+  await readBody(company.admin.delete(`/v1/users/${company.agent.user.id}`));
+
+  const response = await company.supervisor.get('/v1/staff', { query: 'Arif' });
+
+  expect(response.body.items).toMatchObject([{ id: company.agent.user.id }]);
+});
+
+test('a deleted user whose balance is 0 is not listed', async () => {
+  const company = await createTestCompany();
+  await readBody(company.admin.delete(`/v1/users/${company.agent.user.id}`));
+
+  const response = await company.supervisor.get('/v1/staff', { query: 'Arif' });
+
+  expect(response.body.items).toEqual([]);
 });
 
 test('an agent cannot list staff', async () => {

@@ -1,6 +1,7 @@
 import type { Page, SearchPageQuery, StaffMember } from '@bus/contract';
 import { containsText, readPageByName } from '../../db/paging';
 import type { Database } from '../../db/schema';
+import { hasOpenAccount } from './get-balance';
 
 /** Includes disabled users, who can still have sales to report and cash to deposit. */
 export function listStaff(
@@ -13,7 +14,7 @@ export function listStaff(
     .leftJoin('counter', 'counter.id', 'appUser.counterId')
     .select(['appUser.id', 'appUser.displayName as name', 'appUser.counterId', 'counter.name as counterName'])
     .where('appUser.companyId', '=', companyId)
-    .where('appUser.archivedAt', 'is', null)
+    .where(hasOpenAccount(db))
     .where((eb) =>
       eb.or([containsText('appUser.displayName', filter.query), containsText('counter.name', filter.query)]),
     );
