@@ -25,13 +25,17 @@ interface ShortcutProps {
 
 function Shortcut({ icon, label, href, isPrimary = false, badge }: ShortcutProps): ReactNode {
   const styles = useStyles();
+  // With large text, a label of several words wraps. A single word keeps its width.
+  const flexShrink = label.includes(' ') ? 1 : 0;
   return (
-    <Touchable onPress={() => router.navigate(href)} style={styles.shortcut}>
+    <Touchable onPress={() => router.navigate(href)} style={[styles.shortcut, { flexShrink }]}>
       <View style={[styles.tile, isPrimary && styles.primaryTile]}>
         <Icon icon={icon} color={isPrimary ? 'onPrimary' : 'primary'} size={22} />
         <View style={styles.badge}>{badge}</View>
       </View>
-      <Text variant="caption">{label}</Text>
+      <Text variant="caption" align="center">
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -41,7 +45,7 @@ export function Shortcuts(): ReactNode {
   const styles = useStyles();
   const canSell = useHasPermission('tickets.sell');
   return (
-    <Card gap="xs" style={styles.card}>
+    <Card gap="sm" style={styles.card}>
       {canSell && <Shortcut icon={BusFront} label={t('dashboard.shortcuts.sell')} href="/sell" isPrimary />}
       <Shortcut icon={Search} label={t('dashboard.shortcuts.find')} href="/find" />
       <Shortcut icon={ChartColumn} label={t('dashboard.shortcuts.reports')} href="/reports" />
@@ -56,7 +60,7 @@ export function Shortcuts(): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  card: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.sm },
+  card: { flexDirection: 'row', padding: SPACING.sm },
   shortcut: { flexGrow: 1, alignItems: 'center', gap: 6, paddingVertical: SPACING.xs },
   tile: {
     width: 44,

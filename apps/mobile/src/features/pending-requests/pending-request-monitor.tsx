@@ -56,7 +56,7 @@ function OutcomeSheet({ request: { key, kind, ticketId }, outcome }: OutcomeShee
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   // The form that sent an aborted request still has its input, so the user stays on it.
-  const isFormOpen = usePathname().startsWith(`/tickets/${ticketId}/`);
+  const isFormOpen = usePathname().startsWith(`/tickets/${ticketId}`);
   const shouldOpenTicket = ticketId !== undefined && !(outcome === 'aborted' && isFormOpen);
 
   function acknowledgeOutcome(): void {

@@ -48,7 +48,7 @@ const SeatButton = memo(function SeatButton({
 function SeatLegend({ seats }: { seats: Seat[] }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row canWrap gap="xs" style={{ width: '100%', maxWidth: 308, alignSelf: 'center' }}>
+    <Row canWrap gap="xs" style={{ width: '100%', maxWidth: 328, alignSelf: 'center' }}>
       {LEGEND_APPEARANCES.map((appearance) => (
         <Row key={appearance} style={{ minWidth: '32%', gap: 6 }}>
           <SeatTile appearance={appearance} />

@@ -33,21 +33,23 @@ function PassengerRow({
     <Row style={{ minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.xs }}>
       <Badge tone={isCancelled ? 'neutral' : 'primary'} label={seatNumber} />
       <Column isFlexible>
-        <Text
-          variant="detailStrong"
-          color={isCancelled ? 'secondaryText' : 'text'}
-          style={isCancelled && { textDecorationLine: 'line-through' }}
-        >
-          {name}
-        </Text>
+        <Row canWrap justify="space-between" style={{ rowGap: 0 }}>
+          <Text
+            variant="detailStrong"
+            color={isCancelled ? 'secondaryText' : 'text'}
+            style={[{ flexShrink: 1 }, isCancelled && { textDecorationLine: 'line-through' }]}
+          >
+            {name}
+          </Text>
+          <Text variant="detail" color="secondaryText" isNumeric>
+            {fare}
+          </Text>
+        </Row>
         <Text variant="caption" color="secondaryText">
           {details.filter(Boolean).join(' · ')}
         </Text>
       </Column>
       {isEditable && <Icon icon={Pencil} color="primary" size={16} />}
-      <Text variant="detail" color="secondaryText" isNumeric>
-        {fare}
-      </Text>
     </Row>
   );
 }
