@@ -80,8 +80,9 @@ export async function cancelTrip(model, system, step) {
   if (!(await expectDecision(isUnfinished(model, trip), request))) return;
 
   trip.cancelledAt = model.now;
-  for (const ticket of listActiveTickets(model, trip).filter(rules.isUnpaid)) {
-    rules.cancelSeats(model, ticket, ticket.seatNumbers);
+  for (const ticket of listActiveTickets(model, trip)) {
+    rules.expirePendingCharges(model, ticket);
+    if (rules.isUnpaid(ticket)) rules.cancelSeats(model, ticket, ticket.seatNumbers);
   }
   await scheduleTrip(model, system);
   return 'trip cancellation';
