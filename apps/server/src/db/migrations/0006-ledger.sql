@@ -23,13 +23,16 @@ create table ledger_entry (
 -- These two keys repeat, so B-tree deduplication keeps them small and cheap to insert into.
 create index ledger_entry_company_date_index on ledger_entry (company_id, business_date);
 create index ledger_entry_user_date_index on ledger_entry (user_id, business_date);
+-- The dashboard sums a week of the company's sales on every visit, so it uses an index-only scan.
+create index ledger_entry_sale_index on ledger_entry (company_id, business_date) include (amount_cents)
+  where type = 'sale';
 -- One user's entries are scattered over the table, so a balance and a commission report use index-only scans.
 create index ledger_entry_cash_index on ledger_entry (user_id, id) include (type, amount_cents) where method = 'cash';
 create index ledger_entry_user_commission_index on ledger_entry (user_id, business_date) include (company_id, amount_cents)
   where type = 'commission';
 -- Only commission is looked up by ticket.
 create index ledger_entry_commission_index on ledger_entry (ticket_id) where type = 'commission';
-create index ledger_entry_trip_index on ledger_entry (trip_id);
+create index ledger_entry_trip_index on ledger_entry (trip_id, business_date);
 -- With the index above, this finds the entries of one coach.
 create index trip_coach_number_index on trip (company_id, coach_number);
 

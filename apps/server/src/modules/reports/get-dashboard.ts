@@ -1,4 +1,5 @@
 import { type ActiveHold, addDays, type Dashboard, type DashboardQuery } from '@bus/contract';
+import { sql } from 'kysely';
 import type { ActorContext } from '../../context';
 import { formatTimestamp, getBusinessDate } from '../../values/business-time';
 import { requirePermission } from '../identity/actor';
@@ -7,30 +8,31 @@ import { selectTicketRecords } from '../tickets/queries';
 import { listUpcomingDepartures } from '../trips/list-upcoming-departures';
 
 const TREND_DAY_COUNT = 7;
-const ZERO_SALES = {
-  soldTicketCount: 0,
-  grossSalesCents: 0,
-  refundsCents: 0,
-  netCashCents: 0,
-  commissionCents: 0,
-};
 
-type DailySales = typeof ZERO_SALES & { date: string };
+function selectEntries({ db, actor }: ActorContext, scope: DashboardQuery['scope']) {
+  const entries = db.selectFrom('ledgerEntry').where('companyId', '=', actor.company.id);
+  return scope === 'own' ? entries.where('userId', '=', actor.user.id) : entries;
+}
 
-function listDailySales(
-  { db, actor }: ActorContext,
+/** Returns a row for each date of the trend, oldest first. */
+async function listDailySales(
+  context: ActorContext,
   scope: DashboardQuery['scope'],
   today: string,
-): Promise<DailySales[]> {
-  return db
-    .selectFrom('ledgerEntry')
-    .select(['businessDate as date', ...SALES_AGGREGATES])
-    .where('companyId', '=', actor.company.id)
-    .$if(scope === 'own', (query) => query.where('userId', '=', actor.user.id))
-    .where('businessDate', '>', addDays(today, -TREND_DAY_COUNT))
+): Promise<Dashboard['dailySales']> {
+  const fromDate = addDays(today, 1 - TREND_DAY_COUNT);
+  const days = await selectEntries(context, scope)
+    .select((eb) => ['businessDate as date', eb.fn.sum<number>('amountCents').as('grossSalesCents')])
+    // A literal, so that a prepared statement can use the partial index ledger_entry_sale_index.
+    .where('type', '=', sql.lit('sale'))
+    .where('businessDate', '>=', fromDate)
     .where('businessDate', '<=', today)
     .groupBy('businessDate')
     .execute();
+  return Array.from({ length: TREND_DAY_COUNT }, (_, dayIndex) => {
+    const date = addDays(fromDate, dayIndex);
+    return days.find((day) => day.date === date) ?? { date, grossSalesCents: 0 };
+  });
 }
 
 async function listActiveHolds(
@@ -61,20 +63,20 @@ export async function getDashboard(context: ActorContext, { scope }: DashboardQu
   if (scope === 'company') requirePermission(actor, 'reports.viewAll');
   const today = getBusinessDate(clock.now(), actor.company.timezone);
 
-  const [dailySales, holds, upcomingDepartures] = await Promise.all([
+  const [todaySales, dailySales, holds, upcomingDepartures] = await Promise.all([
+    selectEntries(context, scope)
+      .select(SALES_AGGREGATES)
+      .where('businessDate', '=', today)
+      .executeTakeFirstOrThrow(),
     listDailySales(context, scope, today),
     listActiveHolds(context, scope),
     listUpcomingDepartures(context),
   ]);
 
-  const getSales = (date: string): DailySales =>
-    dailySales.find((day) => day.date === date) ?? { ...ZERO_SALES, date };
-  const trendDates = Array.from({ length: TREND_DAY_COUNT }, (_, index) =>
-    addDays(today, index + 1 - TREND_DAY_COUNT),
-  );
   return {
-    ...getSales(today),
-    dailySales: trendDates.map(getSales),
+    ...todaySales,
+    date: today,
+    dailySales,
     heldSeatCount: holds.flatMap((hold) => hold.seatNumbers).length,
     activeHolds: holds.filter((hold) => hold.agentId === actor.user.id),
     upcomingDepartures,
