@@ -4,8 +4,14 @@ import { createRequire } from 'node:module';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-// Expo then needs no network and no display.
-const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+const EXPO_ENVIRONMENT = {
+  // With these three, Expo needs no network and no display.
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // The TypeScript configuration is at the repository's root, and Expo's search for it fails on Node 20.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+};
 
 export function spawnExpo(
   projectDirectory: string,
@@ -14,7 +20,7 @@ export function spawnExpo(
 ): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
     cwd: projectDirectory,
-    env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
+    env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
 }

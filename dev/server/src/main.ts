@@ -36,6 +36,7 @@ await runCommand(async () => {
   printInstructions();
 
   await Promise.race([waitForShutdownSignal(), once(expo, 'exit')]);
+  process.exitCode = expo.exitCode ?? 0;
   expo.kill();
   await app.close();
   await worker.stop();
