@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+const POLYFILL_URL = new URL('./node-20-polyfill.js', import.meta.url).href;
 
 const EXPO_ENVIRONMENT = {
   // With these three, Expo needs no network and no display.
@@ -18,7 +19,7 @@ export function spawnExpo(
   args: string[],
   environment: Record<string, string> = {},
 ): ChildProcess {
-  return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
+  return spawn(process.execPath, ['--import', POLYFILL_URL, EXPO_CLI_PATH, ...args], {
     cwd: projectDirectory,
     env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
     stdio: ['ignore', 'inherit', 'inherit'],

@@ -109,6 +109,7 @@ async function closeBusinessDay({ app }: DemoServer, date: string, sales: Planne
     });
   }
   for (const agent of new Set(sales.map((sale) => sale.agent))) {
+    await agent.post('/v1/notifications/read-all');
     const { balanceCents: amountCents } = await agent.get<Balance>('/v1/balance');
     if (amountCents <= 0) continue;
     const deposit = await supervisor.post<{ id: string }>('/v1/deposits', {

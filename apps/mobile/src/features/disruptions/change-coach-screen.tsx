@@ -23,7 +23,7 @@ import { showSuccessToast } from '../../ui/toast';
 import { useGetTripQuery } from '../departures/departures-api';
 import { formatTripSummary } from '../departures/format-trip';
 import { LayoutPickerSheet } from '../setup/layouts/layout-picker-sheet';
-import { RecordLoader } from '../setup/shared/record-loader';
+import { RecordLoader } from '../setup/common/record-loader';
 import { useChangeCoachMutation, usePreviewCoachChangeQuery } from './disruptions-api';
 import { convertToAssignments, listSeatMoves } from './seat-assignments';
 import { SeatMoveList } from './seat-move-list';

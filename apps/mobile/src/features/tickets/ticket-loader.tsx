@@ -1,7 +1,6 @@
 import type { Ticket } from '@bus/contract';
 import type { ReactNode } from 'react';
-import { QueryFallback } from '../../ui/query-view';
-import { Screen, ScreenContent } from '../../ui/screen';
+import { FallbackScreen } from '../../ui/fallback-screen';
 import { useGetTicketQuery } from './tickets-api';
 
 interface TicketLoaderProps {
@@ -15,11 +14,5 @@ interface TicketLoaderProps {
 export function TicketLoader({ ticketId, title, children }: TicketLoaderProps): ReactNode {
   const query = useGetTicketQuery(ticketId);
   if (query.data !== undefined) return children(query.data);
-  return (
-    <Screen title={title}>
-      <ScreenContent>
-        <QueryFallback query={query} />
-      </ScreenContent>
-    </Screen>
-  );
+  return <FallbackScreen title={title} query={query} />;
 }

@@ -3,6 +3,7 @@ import type { ActorTransactionContext } from '../../context';
 import { createId } from '../../db/ids';
 import { AppError, createValidationError } from '../../errors';
 import { addMinutes } from '../../values/business-time';
+import { assertSeatsInLayout } from '../catalog/assert-seats-in-layout';
 import { getSegmentRange, getStopRange } from '../catalog/stop-range';
 import { requireCounter } from '../identity/actor';
 import { getTicket } from '../tickets/get-ticket';
@@ -10,7 +11,7 @@ import { insertTicketEvent } from '../tickets/history';
 import { insertTicket } from '../tickets/queries';
 import { assertTripOpen, getTripStatus } from '../trips/departure-rules';
 import { lockTrip } from '../trips/lock-trip';
-import { getTripRecord, type TripRecord, type TripStopRecord } from '../trips/queries';
+import { getTripRecord, type TripStopRecord } from '../trips/queries';
 import { claimSeats } from '../trips/seat-inventory';
 import { findFareCents } from '../trips/segments';
 
@@ -26,16 +27,6 @@ function getBoardingStop(segmentStops: TripStopRecord[], input: HoldInput): Trip
   return first;
 }
 
-function assertSeatsExist(trip: TripRecord, seatNumbers: string[]): void {
-  const unknownSeatNumber = seatNumbers.find((seatNumber) => !trip.seatNumbers.includes(seatNumber));
-  if (unknownSeatNumber !== undefined) {
-    throw createValidationError(
-      'seatNumbers',
-      `${unknownSeatNumber} is not a seat of the trip's coach layout`,
-    );
-  }
-}
-
 async function createHold(context: ActorTransactionContext, input: HoldInput): Promise<Ticket> {
   const { db, actor, clock } = context;
   const { seatMapVersion: expectedVersion, ...selection } = input;
@@ -47,7 +38,7 @@ async function createHold(context: ActorTransactionContext, input: HoldInput): P
 
   const segment = getSegmentRange(trip.stops, input);
   const boardingStop = getBoardingStop(segment.stops, input);
-  assertSeatsExist(trip, input.seatNumbers);
+  assertSeatsInLayout('seatNumbers', input.seatNumbers, trip.seatNumbers);
   assertTripOpen(trip.id, getTripStatus(trip.cancelledAt, boardingStop, now));
   const seatFareCents = await findFareCents(db, trip.id, input);
   if (seatFareCents === null) {

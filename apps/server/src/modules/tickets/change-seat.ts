@@ -1,6 +1,6 @@
 import type { SeatChangeInput, Ticket } from '@bus/contract';
 import type { ActorTransactionContext } from '../../context';
-import { createValidationError } from '../../errors';
+import { assertSeatsInLayout } from '../catalog/assert-seats-in-layout';
 import { getSegmentRange } from '../catalog/stop-range';
 import { assertTripOpen } from '../trips/departure-rules';
 import { getTripRecord } from '../trips/queries';
@@ -24,9 +24,7 @@ export async function changeSeat(
   assertIssued(ticket, now);
   assertTripOpen(trip.id, getTicketTripStatus(ticket, now));
   assertSeatsOnTicket(ticket, [seatNumber]);
-  if (!trip.seatNumbers.includes(newSeatNumber)) {
-    throw createValidationError('newSeatNumber', `${newSeatNumber} is not a seat of the trip's coach layout`);
-  }
+  assertSeatsInLayout('newSeatNumber', [newSeatNumber], trip.seatNumbers);
 
   const segment = getSegmentRange(trip.stops, ticket);
   await claimSeats(

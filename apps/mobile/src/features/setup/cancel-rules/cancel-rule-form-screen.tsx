@@ -9,8 +9,8 @@ import { parseHundredths } from '../../../ui/form/parse-hundredths';
 import { validateWithSchema } from '../../../ui/form/validation';
 import { Card } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
-import { RecordLoader } from '../shared/record-loader';
-import { SetupFormScreen } from '../shared/setup-form-screen';
+import { RecordLoader } from '../common/record-loader';
+import { SetupFormScreen } from '../common/setup-form-screen';
 import {
   useCreateCancelRuleMutation,
   useDeleteCancelRuleMutation,

@@ -5,8 +5,8 @@ import { FormTextField } from '../../../ui/form/form-text-field';
 import { validateWithSchema } from '../../../ui/form/validation';
 import { Card } from '../../../ui/layout';
 import { AmountRow, SectionHeader } from '../../../ui/list-row';
-import { RecordLoader } from '../shared/record-loader';
-import { SetupFormScreen } from '../shared/setup-form-screen';
+import { RecordLoader } from '../common/record-loader';
+import { SetupFormScreen } from '../common/setup-form-screen';
 import { useGetCompanyQuery, useUpdateCompanyMutation } from './company-api';
 import { TicketPreview } from './ticket-preview';
 

@@ -11,8 +11,8 @@ import { FormPickerField } from '../../../ui/form/form-picker-field';
 import { FormTextField } from '../../../ui/form/form-text-field';
 import { validateWithSchema } from '../../../ui/form/validation';
 import { Card } from '../../../ui/layout';
-import { RecordLoader } from '../shared/record-loader';
-import { SetupFormScreen } from '../shared/setup-form-screen';
+import { RecordLoader } from '../common/record-loader';
+import { SetupFormScreen } from '../common/setup-form-screen';
 import { SetupStopPickerSheet } from '../stops/setup-stop-picker-sheet';
 import {
   useCreateCounterMutation,

@@ -8,7 +8,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { IconTile } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { useSearch } from '../../../ui/use-search';
-import { SetupListScreen } from '../shared/setup-list-screen';
+import { SetupListScreen } from '../common/setup-list-screen';
 import { useListCountersInfiniteQuery } from './counters-api';
 
 export function CountersScreen(): ReactNode {

@@ -2,7 +2,7 @@ import type { SetupSummary } from '@bus/contract';
 import { useTranslation } from 'react-i18next';
 import { useHasPermission } from '../../../state/use-actor';
 import { useListRoutesInfiniteQuery } from '../routes/routes-api';
-import { findOnlyItem } from '../shared/find-only-item';
+import { findOnlyItem } from '../common/find-only-item';
 
 export interface SetupStep {
   title: string;

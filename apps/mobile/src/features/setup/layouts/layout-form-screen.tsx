@@ -9,8 +9,8 @@ import { FormTextField } from '../../../ui/form/form-text-field';
 import { validateWithSchema } from '../../../ui/form/validation';
 import { Card } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
-import { RecordLoader } from '../shared/record-loader';
-import { SetupFormScreen } from '../shared/setup-form-screen';
+import { RecordLoader } from '../common/record-loader';
+import { SetupFormScreen } from '../common/setup-form-screen';
 import { LayoutEditor } from './layout-editor';
 import { createPresetGrid, type LayoutGrid } from './layout-grid';
 import {

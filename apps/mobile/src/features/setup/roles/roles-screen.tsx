@@ -7,7 +7,7 @@ import { Badge } from '../../../ui/badge';
 import { IconTile } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { useSearch } from '../../../ui/use-search';
-import { SetupListScreen } from '../shared/setup-list-screen';
+import { SetupListScreen } from '../common/setup-list-screen';
 import { describeRole } from './describe-role';
 import { useListRolesInfiniteQuery } from './roles-api';
 

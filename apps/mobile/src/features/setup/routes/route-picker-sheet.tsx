@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../ui/empty-state';
 import { type PickerProps, PickerSheet } from '../../../ui/picker-sheet';
 import { useSearch } from '../../../ui/use-search';
-import { AddRecordButton } from '../shared/add-record-button';
+import { AddRecordButton } from '../common/add-record-button';
 import { formatRouteSummary } from './route-stops';
 import { useListRoutesInfiniteQuery } from './routes-api';
 

@@ -7,7 +7,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { IconTile } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { useSearch } from '../../../ui/use-search';
-import { SetupListScreen } from '../shared/setup-list-screen';
+import { SetupListScreen } from '../common/setup-list-screen';
 import { formatRouteSummary } from './route-stops';
 import { useListRoutesInfiniteQuery } from './routes-api';
 

@@ -7,8 +7,8 @@ import { CheckboxRow } from '../../../ui/checkbox-row';
 import { FormTextField } from '../../../ui/form/form-text-field';
 import { validateWithSchema } from '../../../ui/form/validation';
 import { Card } from '../../../ui/layout';
-import { RecordLoader } from '../shared/record-loader';
-import { SetupFormScreen } from '../shared/setup-form-screen';
+import { RecordLoader } from '../common/record-loader';
+import { SetupFormScreen } from '../common/setup-form-screen';
 import {
   useCreateStopMutation,
   useDeleteStopMutation,

@@ -9,7 +9,7 @@ import { IconTile } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { useSearch } from '../../../ui/use-search';
 import { useListStopsInfiniteQuery } from '../../trip-search/trip-search-api';
-import { SetupListScreen } from '../shared/setup-list-screen';
+import { SetupListScreen } from '../common/setup-list-screen';
 
 function getUsageKey({ isBoardingPoint, isDroppingPoint }: Stop): ParseKeys {
   if (isBoardingPoint)

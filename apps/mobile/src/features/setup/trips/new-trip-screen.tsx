@@ -10,9 +10,9 @@ import { Card, Row } from '../../../ui/layout';
 import { goBack } from '../../../ui/navigation';
 import { useListLayoutsInfiniteQuery } from '../layouts/layouts-api';
 import { useListRoutesInfiniteQuery } from '../routes/routes-api';
-import { findOnlyItem } from '../shared/find-only-item';
-import { RecordLoader } from '../shared/record-loader';
-import { SetupFormScreen } from '../shared/setup-form-screen';
+import { findOnlyItem } from '../common/find-only-item';
+import { RecordLoader } from '../common/record-loader';
+import { SetupFormScreen } from '../common/setup-form-screen';
 import { FormDateField, TripFields } from './trip-fields';
 import {
   ALL_WEEKDAYS,

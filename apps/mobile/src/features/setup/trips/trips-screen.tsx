@@ -16,7 +16,7 @@ import { SPACING } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useSearch } from '../../../ui/use-search';
 import { DepartureStatusBadge } from '../../departures/departure-status';
-import { SetupListScreen } from '../shared/setup-list-screen';
+import { SetupListScreen } from '../common/setup-list-screen';
 import { useListScheduledTripsInfiniteQuery } from './trips-api';
 import { useDateParam } from './use-date-param';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../ui/empty-state';
 import { useSearch } from '../../../ui/use-search';
-import { SetupListScreen } from '../shared/setup-list-screen';
+import { SetupListScreen } from '../common/setup-list-screen';
 import { UserRow } from './user-row';
 import { useListUsersInfiniteQuery } from './users-api';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FallbackScreen } from '../../../ui/fallback-screen';
 import { Card, Column } from '../../../ui/layout';
-import { QueryFallback, type QueryState } from '../../../ui/query-view';
-import { Screen, ScreenContent } from '../../../ui/screen';
+import type { QueryState } from '../../../ui/query-view';
 import { Skeleton } from '../../../ui/skeleton';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme';
 
@@ -33,11 +33,5 @@ interface RecordLoaderProps<Data> {
 /** Shows the loading and error states of a screen that cannot render without its record. */
 export function RecordLoader<Data>({ title, query, children }: RecordLoaderProps<Data>): ReactNode {
   if (query.currentData !== undefined) return children(query.currentData);
-  return (
-    <Screen title={title}>
-      <ScreenContent>
-        <QueryFallback query={query} skeleton={<FormSkeleton />} />
-      </ScreenContent>
-    </Screen>
-  );
+  return <FallbackScreen title={title} query={query} skeleton={<FormSkeleton />} />;
 }

@@ -1,0 +1,6 @@
+// Expo's dev server calls Promise.withResolvers to reload changed code, and Node 20 lacks it.
+Promise.withResolvers ??= () => {
+  const resolvers = {};
+  resolvers.promise = new Promise((resolve, reject) => Object.assign(resolvers, { resolve, reject }));
+  return resolvers;
+};
