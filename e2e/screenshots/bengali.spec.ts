@@ -67,7 +67,7 @@ test('a sale in Bengali', async ({ openApp }) => {
   await pressButton(page, 'এগিয়ে যান');
   await fillField(page, 'মোবাইল', '01700 000123');
   await pressControl(page, 'radio', '৳2,000');
-  await captureBengaliScreen(page, 'checkout', 'পুরোনো যাত্রী');
+  await captureBengaliScreen(page, 'checkout', 'পুরোনো');
 
   await pressButton(page, /^বিক্রি ·/);
   await captureBengaliScreen(page, 'ticket', 'ফেরত দিন');
@@ -93,7 +93,7 @@ test('money and notifications in Bengali', async ({ openApp }) => {
   await createNotification(company);
   const page = await openAppInBengali(openApp, company.agent);
   await page.goto('/reports');
-  await captureBengaliScreen(page, 'reports', 'পেমেন্টের মাধ্যম অনুযায়ী নিট বিক্রি');
+  await captureBengaliScreen(page, 'reports', 'নিট বিক্রি');
   await page.goto('/account');
   await captureBengaliScreen(page, 'account', 'অফিসের পাওনা ক্যাশ');
   await page.goto('/notifications');

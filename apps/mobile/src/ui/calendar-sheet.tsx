@@ -14,10 +14,17 @@ const CALENDAR_HEIGHT = 7 * MIN_TOUCH_SIZE;
 /** Returns the date picker props that every calendar shares. */
 export function useCalendarAppearance(): Pick<
   DatePickerBaseProps,
-  'locale' | 'containerHeight' | 'disableMonthPicker' | 'disableYearPicker' | 'styles' | 'components'
+  | 'locale'
+  | 'weekdaysFormat'
+  | 'containerHeight'
+  | 'disableMonthPicker'
+  | 'disableYearPicker'
+  | 'styles'
+  | 'components'
 > {
   return {
     locale: useTranslation().i18n.language,
+    weekdaysFormat: 'short',
     containerHeight: CALENDAR_HEIGHT,
     disableMonthPicker: true,
     disableYearPicker: true,

@@ -15,6 +15,8 @@ export interface TextFieldProps extends TextInputProps {
   icon?: LucideIcon;
   hint?: string;
   error?: string;
+  /** For a field whose message is shown elsewhere. */
+  isInvalid?: boolean;
   accessory?: ReactNode;
   ref?: Ref<TextInputHandle>;
 }
@@ -25,6 +27,7 @@ export function TextField({
   icon,
   hint,
   error,
+  isInvalid = error !== undefined,
   accessory,
   onFocus,
   onBlur,
@@ -35,7 +38,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={isCompact ? undefined : label} hint={hint} error={error}>
-      <View style={[boxStyles.box, isFocused && boxStyles.focused, error !== undefined && boxStyles.invalid]}>
+      <View style={[boxStyles.box, isFocused && boxStyles.focused, isInvalid && boxStyles.invalid]}>
         {icon && <Icon icon={icon} color="secondaryText" />}
         <TextInput
           aria-label={label}

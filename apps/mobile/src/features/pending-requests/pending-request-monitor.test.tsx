@@ -1,4 +1,5 @@
 import { nodeFetch } from '@bus/test/api-client';
+import { advanceClock } from '@bus/test/clock';
 import { getTicket } from '@bus/test/factories/tickets';
 import { pressButton } from '@bus/test/mobile/actions';
 import { createDelayingNetwork, createFailingNetwork } from '@bus/test/mobile/network';
@@ -104,6 +105,24 @@ test('a sale reported as failed in the background can be repeated without retypi
   await pressButton(/^Sell ·/);
 
   expect(await screen.findByText('Sale complete')).toBeOnTheScreen();
+});
+
+test('a failed sale of a replaced hold also keeps the typed passenger', async () => {
+  const network = createFailingNetwork('/sell', { isDelivered: false });
+  let activeFetch = nodeFetch;
+  await renderCheckout({ fetch: (request) => activeFetch(request) });
+  await fillPassenger();
+  await advanceClock({ minutes: 10 });
+  await pressButton(/^Sell ·/);
+  await pressButton('Hold seats again');
+  activeFetch = network.fetch;
+  await pressButton(/^Sell ·/);
+  await pressButton('Keep checking in the background');
+  network.isDown = false;
+
+  await pressButton('Done');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rahim Uddin');
 });
 
 test('the form stops saying "still checking" once the outcome is known', async () => {

@@ -55,8 +55,10 @@ interface OutcomeSheetProps {
 function OutcomeSheet({ request: { key, kind, ticketId }, outcome }: OutcomeSheetProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const pathname = usePathname();
   // The form that sent an aborted request still has its input, so the user stays on it.
-  const isFormOpen = usePathname().startsWith(`/tickets/${ticketId}`);
+  // A checkout keeps the path of its first hold after that hold is replaced.
+  const isFormOpen = pathname.startsWith(`/tickets/${ticketId}`) || pathname.endsWith('/checkout');
   const shouldOpenTicket = ticketId !== undefined && !(outcome === 'aborted' && isFormOpen);
 
   function acknowledgeOutcome(): void {

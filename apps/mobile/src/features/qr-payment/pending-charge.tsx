@@ -64,6 +64,12 @@ export function PendingCharge({ ticket, charge }: { ticket: Ticket; charge: Paym
 
   return (
     <>
+      {convertToApiError(error).code === 'NO_CONNECTION' ? (
+        <Notice message={t('qrPayment.offline')} />
+      ) : (
+        <ErrorNotice error={error} />
+      )}
+      {hasGatewayTimedOut && charge.reference !== null && <Notice message={t('qrPayment.statusUnknown')} />}
       <Card align="center">
         <Column gap="xs">
           <Text variant="detail" color="secondaryText" align="center">
@@ -86,12 +92,6 @@ export function PendingCharge({ ticket, charge }: { ticket: Ticket; charge: Paym
           )}
         </Row>
       </Card>
-      {convertToApiError(error).code === 'NO_CONNECTION' ? (
-        <Notice message={t('qrPayment.offline')} />
-      ) : (
-        <ErrorNotice error={error} />
-      )}
-      {hasGatewayTimedOut && charge.reference !== null && <Notice message={t('qrPayment.statusUnknown')} />}
       {ticket.status === 'held' && (
         <Row style={{ paddingHorizontal: SPACING.sm }}>
           <Icon icon={Lock} color="secondaryText" size={18} />

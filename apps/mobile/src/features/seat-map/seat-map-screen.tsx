@@ -46,7 +46,7 @@ export function SeatMapScreen(): ReactNode {
         seatMap &&
         `${formatDateTime(points?.boarding?.expectedAt ?? seatMap.trip.departAt, today)} · ${formatCoach(seatMap.trip)}`
       }
-      headerAccessory={<LiveBadge tripId={tripId} />}
+      headerAccessory={query.error === undefined && <LiveBadge tripId={tripId} />}
       footer={
         seatMap &&
         points && (

@@ -111,7 +111,7 @@ export function SeatPickerScreen({
       subtitle={
         seatMap && boarding && `${formatDateTime(boarding.expectedAt, today)} · ${formatCoach(seatMap.trip)}`
       }
-      headerAccessory={<LiveBadge tripId={tripId} />}
+      headerAccessory={query.error === undefined && <LiveBadge tripId={tripId} />}
       footer={seatMap && <PickerFooter {...footerProps} seatMap={seatMap} />}
     >
       <ScreenContent onRefresh={query.refetch}>

@@ -26,7 +26,7 @@ export function TicketResultCard({ ticket }: { ticket: TicketSummary }): ReactNo
             <Text variant="bodyStrong" numberOfLines={2}>
               {[...names].join(', ') || formatPnr(ticket.pnr)}
             </Text>
-            <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            <Text variant="caption" color="secondaryText" numberOfLines={2}>
               {[formatPnr(ticket.pnr), ...phones].join(' · ')}
             </Text>
           </Column>
@@ -38,7 +38,7 @@ export function TicketResultCard({ ticket }: { ticket: TicketSummary }): ReactNo
             <Text variant="detailStrong" numberOfLines={2}>
               {`${formatDateTime(ticket.departAt, today)} · ${ticket.seatNumbers.join(', ')}`}
             </Text>
-            <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            <Text variant="caption" color="secondaryText" numberOfLines={2}>
               {`${ticket.boardingStopName} – ${ticket.droppingStopName}`}
             </Text>
             {ticket.tripStatus === 'cancelled' && (

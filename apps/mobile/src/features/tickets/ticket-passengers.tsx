@@ -41,7 +41,7 @@ function PassengerRow({
           >
             {name}
           </Text>
-          <Text variant="detail" color="secondaryText" isNumeric>
+          <Text variant="detail" color="secondaryText" isNumeric style={{ marginLeft: 'auto' }}>
             {fare}
           </Text>
         </Row>

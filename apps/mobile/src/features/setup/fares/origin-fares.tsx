@@ -74,6 +74,7 @@ const FareRow = memo(function FareRow({
           <TextField
             ref={registerInput}
             isCompact
+            isInvalid={error !== undefined}
             label={t('network.fares.fareLabel', { fromName: fromStop.name, toName: toStop.name })}
             placeholder={inheritedText}
             inputMode="decimal"

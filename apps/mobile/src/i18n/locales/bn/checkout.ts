@@ -12,7 +12,7 @@ export const checkout: typeof en.checkout = {
   genders: { female: 'মহিলা', male: 'পুরুষ', other: 'অন্যান্য' },
   idNumber: 'আইডি নম্বর (ঐচ্ছিক)',
   addId: 'আইডি দিন',
-  returning: 'পুরোনো যাত্রী',
+  returning: 'পুরোনো',
   fieldErrors: {
     phone: '7 থেকে 15 সংখ্যার মোবাইল নম্বর লিখুন।',
     name: '2 থেকে 60 অক্ষরের নাম লিখুন।',
